@@ -1,0 +1,8 @@
+/**
+ * What the project generates. Step NAME runs NAME.mts in this folder when an input has changed or an
+ * output is missing.
+ * @type {Record<string, { needs?: string[], inputs: string[], outputs: string[] }>}
+ */
+export const STEPS = {
+  kernel: { inputs: ['src/core/sim'], outputs: ['build/kernel.wasm'] },
+};
