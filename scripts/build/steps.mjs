@@ -5,4 +5,9 @@
  */
 export const STEPS = {
   kernel: { inputs: ['src/core/sim'], outputs: ['build/kernel.wasm'] },
+  web: {
+    needs: ['kernel'],
+    inputs: ['build/kernel.wasm', 'src/api/engine/worklet', 'src/core/run/instance.ts', 'package-lock.json'],
+    outputs: ['public/engine-worklet.js', 'public/kernel.wasm', 'public/canvaskit.wasm'],
+  },
 };

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useEngine, useListenPosition } from '@/components/run/use-machine';
+import { changeSettings } from '@/components/settings/change-settings';
+import { LISTEN_POSITIONS } from '@/core/choices';
+import { Tap } from '@/ui/button';
+import { Text } from '@/ui/text';
+import { color, radius, space } from '@/ui/tokens';
+
+export function ListeningChips(): ReactElement {
+  const { t } = useTranslation();
+  const heard = useListenPosition();
+  const names = useEngine().kind === 'car' ? 'position' : 'aircraftPosition';
+  return (
+    <View role="radiogroup" aria-label={t('stage.listening')} style={styles.row}>
+      {LISTEN_POSITIONS.map((position) => (
+        <Tap
+          key={position}
+          role="radio"
+          aria-checked={position === heard}
+          onPress={() => changeSettings({ listenPos: position })}
+        >
+          <View style={[styles.chip, position === heard && styles.heard]}>
+            <Text variant="label" tone={position === heard ? 'accent' : 'dim'} maxFontSizeMultiplier={1.1}>
+              {t(`stage.${names}.${position}`)}
+            </Text>
+          </View>
+        </Tap>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', justifyContent: 'center', gap: space.xs, pointerEvents: 'box-none' },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    height: 28,
+    paddingHorizontal: 10,
+    borderRadius: radius.round,
+    borderWidth: 1,
+    borderColor: color.hairline,
+    backgroundColor: color.glass,
+  },
+  heard: { borderColor: color.accent },
+});

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Cluster } from '@/components/clusters/cluster';
+import { Cockpit } from '@/components/cockpits/cockpit';
+import { ControlPod } from '@/components/controls/control-pod';
+import { EngineView } from '@/components/engine-view/engine-view';
+import { useEngine } from '@/components/run/use-machine';
+import { useLayout } from '@/ui/layout';
+import { color, TOUCH_TARGET } from '@/ui/tokens';
+
+import { ListeningChips } from './listening-chips';
+import { stageRegions } from './regions';
+import { TopBar } from './top-bar';
+
+export function StageScreen(): ReactElement {
+  const engine = useEngine();
+  const layout = useLayout();
+  const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
+  const area = {
+    width: frame.width - insets.left - insets.right,
+    height: frame.height - insets.top - insets.bottom,
+  };
+  const regions = stageRegions(area, layout, engine.kind !== 'car');
+  const chipsInBar = layout.isLandscape || layout.isTablet;
+  return (
+    <View style={styles.screen}>
+      <View style={[styles.region, insets]}>
+        <View testID="engine-view" style={[styles.region, regions.engine]}>
+          <EngineView engine={engine} />
+        </View>
+        <View testID="instruments" style={[styles.region, regions.instruments]}>
+          {engine.kind === 'car' ? <Cluster engine={engine} /> : <Cockpit engine={engine} />}
+        </View>
+        <View style={[styles.region, regions.leftPod]}>
+          <ControlPod thumb="left" />
+        </View>
+        <View style={[styles.region, regions.rightPod]}>
+          <ControlPod thumb="right" />
+        </View>
+        <TopBar>{chipsInBar && <ListeningChips />}</TopBar>
+        {!chipsInBar && (
+          <View style={[styles.chips, { top: regions.instruments.top - TOUCH_TARGET }]}>
+            <ListeningChips />
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: color.ground, userSelect: 'none' },
+  region: { position: 'absolute' },
+  chips: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,10 @@
+// Metro turns an imported font into an asset reference.
+declare module '*.otf' {
+  const asset: number;
+  export default asset;
+}
+
+declare module '*.ttf' {
+  const asset: number;
+  export default asset;
+}

@@ -1,0 +1,15 @@
+import cockpitBold from '../../assets/fonts/B612-Bold.otf';
+import cockpit from '../../assets/fonts/B612-Regular.otf';
+import monoBold from '../../assets/fonts/B612Mono-Bold.otf';
+import mono from '../../assets/fonts/B612Mono-Regular.otf';
+import segments from '../../assets/fonts/DSEG7Classic-BoldItalic.ttf';
+import regular from '../../assets/fonts/Pretendard-Regular.otf';
+import bold from '../../assets/fonts/Pretendard-SemiBold.otf';
+
+/** The bundled faces. Only `regular` and `bold` have Korean. */
+export const FONT_FILES = { regular, bold, cockpit, cockpitBold, mono, monoBold, segments };
+
+export type FontName = keyof typeof FONT_FILES;
+
+/** The faces that text views use, by family name. Skia loads its own from `FONT_FILES`. */
+export const TEXT_FONTS = { Pretendard: regular, PretendardSemiBold: bold, DSEG7: segments };

@@ -1,0 +1,54 @@
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import { clusters } from './strings/clusters';
+import { cockpits } from './strings/cockpits';
+import { common } from './strings/common';
+import { controls } from './strings/controls';
+import { engines } from './strings/engines';
+import { focus } from './strings/focus';
+import { garage } from './strings/garage';
+import { leaderboard } from './strings/leaderboard';
+import { pro } from './strings/pro';
+import { settings } from './strings/settings';
+import { stage } from './strings/stage';
+import { strip } from './strings/strip';
+
+export const FEATURES = {
+  common,
+  engines,
+  stage,
+  settings,
+  controls,
+  cockpits,
+  strip,
+  clusters,
+  garage,
+  focus,
+  pro,
+  leaderboard,
+};
+
+type Features = typeof FEATURES;
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: { [Name in keyof Features]: Features[Name]['en'] } };
+  }
+}
+
+const stringsIn = (language: 'en' | 'ko'): { translation: object } => ({
+  translation: Object.fromEntries(
+    Object.entries(FEATURES).map(([name, strings]) => [name, strings[language]]),
+  ),
+});
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  lng: 'en',
+  initAsync: false,
+  resources: { en: stringsIn('en'), ko: stringsIn('ko') },
+  // React shows strings as text, never as markup.
+  interpolation: { escapeValue: false },
+});
