@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Cluster } from '@/components/clusters/cluster';
 import { Cockpit } from '@/components/cockpits/cockpit';
@@ -18,10 +18,9 @@ export function StageScreen(): ReactElement {
   const engine = useEngine();
   const layout = useLayout();
   const insets = useSafeAreaInsets();
-  const frame = useSafeAreaFrame();
   const area = {
-    width: frame.width - insets.left - insets.right,
-    height: frame.height - insets.top - insets.bottom,
+    width: layout.width - insets.left - insets.right,
+    height: layout.height - insets.top - insets.bottom,
   };
   const regions = stageRegions(area, layout, engine.kind !== 'car');
   const chipsInBar = layout.isLandscape || layout.isTablet;
