@@ -1,3 +1,4 @@
+import { TYPICAL_PISTON } from '../piston/typical';
 import type { RadialDef, TurbofanDef } from './schema';
 
 export const AIRLINER: TurbofanDef = {
@@ -25,6 +26,7 @@ export const FIGHTER: TurbofanDef = {
 };
 
 export const RADIAL: RadialDef = {
+  ...TYPICAL_PISTON,
   id: 'radial9',
   kind: 'radial',
   tier: 'free',

@@ -1,8 +1,10 @@
 import type { CarEngineId } from '../ids';
 import type { CarEngineDef } from './schema';
+import { TYPICAL_PISTON } from './typical';
 
 export const CAR_ENGINES: Record<CarEngineId, CarEngineDef> = {
   vtwin45: {
+    ...TYPICAL_PISTON,
     id: 'vtwin45',
     kind: 'car',
     tier: 'pro',
@@ -25,6 +27,7 @@ export const CAR_ENGINES: Record<CarEngineId, CarEngineDef> = {
     redlineRpm: 5500,
   },
   inline3: {
+    ...TYPICAL_PISTON,
     id: 'inline3',
     kind: 'car',
     tier: 'pro',
@@ -47,6 +50,7 @@ export const CAR_ENGINES: Record<CarEngineId, CarEngineDef> = {
     redlineRpm: 6500,
   },
   inline4: {
+    ...TYPICAL_PISTON,
     id: 'inline4',
     kind: 'car',
     tier: 'free',
@@ -69,6 +73,7 @@ export const CAR_ENGINES: Record<CarEngineId, CarEngineDef> = {
     redlineRpm: 8900,
   },
   inline5: {
+    ...TYPICAL_PISTON,
     id: 'inline5',
     kind: 'car',
     tier: 'pro',
@@ -91,6 +96,7 @@ export const CAR_ENGINES: Record<CarEngineId, CarEngineDef> = {
     redlineRpm: 6300,
   },
   inline6: {
+    ...TYPICAL_PISTON,
     id: 'inline6',
     kind: 'car',
     tier: 'free',
@@ -116,6 +122,7 @@ export const CAR_ENGINES: Record<CarEngineId, CarEngineDef> = {
     redlineRpm: 8000,
   },
   flat4: {
+    ...TYPICAL_PISTON,
     id: 'flat4',
     kind: 'car',
     tier: 'pro',
@@ -144,6 +151,7 @@ export const CAR_ENGINES: Record<CarEngineId, CarEngineDef> = {
     redlineRpm: 7400,
   },
   v8cross: {
+    ...TYPICAL_PISTON,
     id: 'v8cross',
     kind: 'car',
     tier: 'free',
@@ -172,6 +180,7 @@ export const CAR_ENGINES: Record<CarEngineId, CarEngineDef> = {
     redlineRpm: 6500,
   },
   v8flat: {
+    ...TYPICAL_PISTON,
     id: 'v8flat',
     kind: 'car',
     tier: 'pro',
@@ -200,6 +209,7 @@ export const CAR_ENGINES: Record<CarEngineId, CarEngineDef> = {
     redlineRpm: 9000,
   },
   v10: {
+    ...TYPICAL_PISTON,
     id: 'v10',
     kind: 'car',
     tier: 'pro',
@@ -228,6 +238,7 @@ export const CAR_ENGINES: Record<CarEngineId, CarEngineDef> = {
     redlineRpm: 9000,
   },
   v12: {
+    ...TYPICAL_PISTON,
     id: 'v12',
     kind: 'car',
     tier: 'pro',
@@ -256,6 +267,7 @@ export const CAR_ENGINES: Record<CarEngineId, CarEngineDef> = {
     redlineRpm: 8500,
   },
   v16: {
+    ...TYPICAL_PISTON,
     id: 'v16',
     kind: 'car',
     tier: 'pro',

@@ -25,6 +25,17 @@ export enum PistonSnap {
   Limiting,
   /** 1 while the high-speed cam lobes are in use. */
   HighCam,
+  /** The mean share of burnt gas in the charge. */
+  ResidualShare,
+  /** Running totals since the engine was loaded, for checking that mass and energy balance. */
+  AirInKg,
+  /** Through the exhaust valves and past the rings, with any fuel that did not burn. */
+  GasOutKg,
+  HeatReleasedJ,
+  PistonWorkJ,
+  WallLossJ,
+  /** The enthalpy that left the cylinders, less what entered them. */
+  GasLossJ,
 }
 
 /** Cylinder i+1's readings start at CYLINDER_READINGS + i * CYLINDER_STRIDE. */
