@@ -23,7 +23,7 @@ export const TYPICAL_PISTON = {
   camSwitchShare: 0,
   lowCamShare: 1,
   throttleAirMS: 45,
-  idleAir: 0.125,
+  idleAir: 0.13,
   plenumDisplacements: 1.3,
   runnerBores: 0.5,
   runnerStrokes: 4.5,

@@ -19,13 +19,16 @@ const NO_TORQUE_RETARD_DEG: f64 = 68.0;
 
 // The idle control's gains are for a speed error as a share of idle. Air is strong but lags through
 // the plenum. The spark is held late, so that it has torque to give at once.
-const SPARK_RESERVE_DEG: f64 = 18.0;
+const SPARK_RESERVE_DEG: f64 = 20.0;
 const SPARK_GAIN_DEG: f64 = 130.0;
 const AIR_GAIN: f64 = 0.22;
 const AIR_GAIN_PER_S: f64 = 0.4;
 const MOST_TRIM: f64 = 0.25;
 /** Air that follows the speed down, so that the plenum is not empty when idle is reached. */
-const DASHPOT_SHARE: f64 = 0.5;
+const DASHPOT_SHARE: f64 = 0.6;
+/** The air acts on the speed that the engine is heading for, about one filling of the plenum ahead. */
+const LOOK_AHEAD_S: f64 = 0.35;
+const TREND_S: f64 = 0.08;
 
 /** Sets the air, fuel and spark. Without a control unit, it passes on what the pilot's levers say. */
 export class ControlUnit {
@@ -39,6 +42,7 @@ export class ControlUnit {
   private overrun: boolean = false;
   private overrunS: f64 = 0.0;
   private trim: f64 = 0.0;
+  private laggedSpeed: f64 = 0.0;
 
   constructor(definition: Float64Array, ignition: Ignition) {
     this.definition = definition;
@@ -96,19 +100,22 @@ export class ControlUnit {
     const usualAir: f64 = this.definition[PistonField.IdleAir];
     const speed: f64 = rpm / this.definition[PistonField.IdleRpm];
     const error: f64 = clamp(1.0 - speed, -0.3, 0.3);
+    const trendPerS: f64 = (speed - this.laggedSpeed) / TREND_S;
+    const errorAhead: f64 = 1.0 - speed - LOOK_AHEAD_S * trendPerS;
+    this.laggedSpeed += trendPerS * TICK_S;
     if (phase !== RunPhase.Running) this.trim = 0.0;
-    else if (throttle < CLOSED_PEDAL && speed < 1.6) {
-      const change: f64 = AIR_GAIN_PER_S * Math.max(error, -0.08) * TICK_S;
+    else if (throttle < CLOSED_PEDAL && speed < 1.6 && trendPerS > -0.25) {
+      const change: f64 = AIR_GAIN_PER_S * clamp(errorAhead, -0.08, 0.3) * TICK_S;
       this.trim = clamp(this.trim + change, -0.4 * usualAir, MOST_TRIM);
     }
-    // The correction fades out above idle, where the pedal or the car is turning the engine.
+    // The corrections fade out as the pedal takes over.
     const idling: f64 = 1.0 - smoothstep(0.0, 0.06, throttle);
-    const correction: f64 = AIR_GAIN * Math.max(error, -0.1 * idling);
+    const correction: f64 = AIR_GAIN * clamp(errorAhead, -0.05 * idling, 0.6);
     this.idleAir = Math.max(
       usualAir + this.trim + correction,
       DASHPOT_SHARE * usualAir * Math.min(speed, 4.0),
     );
-    return idling * clamp(SPARK_RESERVE_DEG - SPARK_GAIN_DEG * error, 0.0, 36.0);
+    return idling * clamp(SPARK_RESERVE_DEG - SPARK_GAIN_DEG * error, 0.0, 40.0);
   }
 
   /** After a lift the fuel stays on for a while with a very late spark, and is then cut. */

@@ -13,6 +13,8 @@ const MOST_ADVANCE_DEG: f64 = 48.0;
 const COMBUSTION_EFFICIENCY: f64 = 0.985;
 /** A flame slower than this share of its best speed goes out. */
 const QUENCH_SPEED: f64 = 0.16;
+/** Turbulence alone carries a flame at this share of its best speed. */
+const SLOWEST_BURN: f64 = 0.4;
 /** One of two plugs alone leaves the flame further to go. */
 const ONE_OF_TWO_PLUGS: f64 = 1.28;
 
@@ -80,9 +82,8 @@ export class Flame {
     if (this.equivalence < 0.01) this.equivalence = 0.0;
     const speed: f64 = flameSpeed(this.equivalence, residual);
     // Turbulence grows with engine speed, so a burn takes only a little more crank angle.
-    const pace: f64 = Math.sqrt(Math.sqrt(clamp(ignition.rpm, 300.0, 20000.0) / 4000.0));
-    const usualDeg: f64 =
-      (this.definition[PistonField.BurnDeg] * pace) / Math.sqrt(Math.max(speed, QUENCH_SPEED));
+    const pace: f64 = Math.sqrt(Math.sqrt(clamp(ignition.rpm, 1000.0, 20000.0) / 4000.0));
+    const usualDeg: f64 = (this.definition[PistonField.BurnDeg] * pace) / Math.max(speed, SLOWEST_BURN);
     const bestDeg: f64 = Math.max(BEST_HALF_BURNT_DEG - HALF_BURNT_AT * usualDeg, -MOST_ADVANCE_DEG);
     this.sparkDeg = ignition.retardDeg + (ignition.followsBurn ? bestDeg : 0.0);
 

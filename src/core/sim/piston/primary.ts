@@ -16,6 +16,7 @@ const LOSS_PER_DIAMETER: f64 = 0.0035;
 /** The boundary layer takes the highest frequencies too: the time constant for each metre. */
 const SMOOTHING_S_PER_M: f64 = 2.5e-5;
 
+const PORT_WALL_K: f64 = 380.0;
 const STEEL_J_M2_K: f64 = 7900.0 * 500.0 * 0.0012;
 const RADIATION_W_M2_K4: f64 = 0.7 * 5.67e-8;
 const OUTSIDE_W_M2_K: f64 = 35.0;
@@ -65,9 +66,11 @@ export class Primary {
     this.warm(0.0, wallK);
   }
 
-  /** Once a tick: the gas from the port heats the wall, and its temperature sets the speed of the waves. */
-  warm(flowKgS: f64, portK: f64): void {
+  /** Once a tick: the gas from the valve heats the wall, and its temperature sets the speed of the waves. */
+  warm(flowKgS: f64, valveK: f64): void {
     const flux: f64 = flowKgS / this.areaM2;
+    // The cooled port takes a share of the heat first, and a larger one from a slow stream.
+    const portK: f64 = lerp(valveK, PORT_WALL_K, 0.15 + 0.25 / (1.0 + 0.2 * flux));
     // Pulsing flow in a pipe, as the three-quarter power of its mass flux.
     const root: f64 = Math.sqrt(flux);
     const insideWK: f64 = this.wallM2 * (10.0 + 14.0 * root * Math.sqrt(root));

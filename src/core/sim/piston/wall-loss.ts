@@ -4,8 +4,7 @@ import { GAS_R } from './gas';
 // Hohenberg (SAE 790825): h = 130 · V^−0.06 · p^0.8 · T^−0.4 · (Sp + 1.4)^0.8, with p in bar. Since
 // p = mRT/V, it splits into a factor of the angle (see geometry.ts), and these of speed, mass and
 // temperature. Only the last changes quickly, and it is a parabola here.
-/** Hohenberg's 130 was for diesels. Petrol flames have no soot to radiate. */
-const COEFFICIENT: f64 = 95.0;
+const COEFFICIENT: f64 = 130.0;
 
 export function speedFactor(pistonMS: f64): f64 {
   return COEFFICIENT * pow(GAS_R * 1e-5 * (pistonMS + 1.4), 0.8);
