@@ -86,7 +86,7 @@ export default function engines(createRig: RigFactory): string {
     ),
     '### Laws and limits',
     'Idle is the time from START until the speed stays within 5% of its target. Fuel is the least on the full-throttle curve. ' +
-      'The rest are taken at peak torque: the balances over ten cycles, and the last two columns as changes of torque.',
+      'The rest are taken at peak torque: the balances over one cycle, and the last two columns as changes of torque.',
     table(
       [
         'Engine',

@@ -18,8 +18,6 @@ export interface Imbalance {
   energy: number;
 }
 
-const BALANCED_CYCLES = 10;
-
 export function curvePeaks(points: PistonDynoPoint[]): CurvePeaks {
   const best = (field: 'torqueNm' | 'powerKw'): PistonDynoPoint =>
     points.reduce((peak, point) => (point[field] > peak[field] ? point : peak));
@@ -36,15 +34,18 @@ export function heldAt(createRig: RigFactory, engine: CarEngineDef, rpm: number,
   return rig.start().set(Control.Throttle, throttle).set(Control.HoldRpm, rpm).advance(2);
 }
 
-/** Compares what enters and leaves a held engine over whole cycles. */
+/** Compares what enters and leaves a held engine over one cycle, allowing for what it holds. */
 export function imbalance(rig: Rig): Imbalance {
   const before = rig.snapshot.slice();
-  rig.advance((BALANCED_CYCLES * 120) / rig.read(Snap.Rpm));
+  rig.advance(120 / rig.read(Snap.Rpm));
   const gain = (field: number): number => rig.read(field) - before[field];
   const spentJ = gain(PistonSnap.PistonWorkJ) + gain(PistonSnap.WallLossJ) + gain(PistonSnap.GasLossJ);
   return {
-    mass: gain(PistonSnap.GasOutKg) / (gain(PistonSnap.AirInKg) + gain(Snap.FuelUsedKg)) - 1,
-    energy: spentJ / gain(PistonSnap.HeatReleasedJ) - 1,
+    mass:
+      (gain(PistonSnap.GasOutKg) + gain(PistonSnap.HeldKg)) /
+        (gain(PistonSnap.AirInKg) + gain(Snap.FuelUsedKg)) -
+      1,
+    energy: (spentJ + gain(PistonSnap.HeldJ)) / gain(PistonSnap.HeatReleasedJ) - 1,
   };
 }
 

@@ -45,6 +45,7 @@ function crankFields(engine: PistonDef): Fields {
     [PistonField.ReciprocatingKg]: (engine.reciprocatingKgPerL * litres) / engine.cylinders,
     [PistonField.FrictionPa]: engine.frictionBar * 1e5,
     [PistonField.FrictionPaPerMS]: engine.frictionBarPerMS * 1e5,
+    [PistonField.AccessoryW]: engine.accessoryWPerL * litres,
     [PistonField.StarterStallNm]: (engine.starterBar * 100 * sizingL) / (4 * Math.PI),
     [PistonField.StarterFreeRpm]: engine.starterFreeRpm,
     [PistonField.FinWK]: engine.finWKPerL * litres,

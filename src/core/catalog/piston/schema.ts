@@ -40,16 +40,18 @@ export const pistonShape = {
   manifold: z.enum(['single', 'dual', 'stacks']),
   /** The cylinder numbers whose primaries meet in each collector. With none, each has an open stack. */
   collectors: z.array(cylinderNumbers).max(MAX_CYLINDERS),
-  idleRpm: between(400, 2000),
+  idleRpm: between(450, 2000),
   redlineRpm: between(2000, 12000),
 
   /** The crank and flywheel, for each litre of the displacement plus four cylinders' worth. */
   flywheelKgM2PerL: between(0.015, 1),
   /** A piston and the small end of its rod, for each litre that the cylinder sweeps. */
   reciprocatingKgPerL: between(0.5, 2),
-  /** Chen-Flynn's constant term, with the accessories, and its term in mean piston speed. */
+  /** Chen-Flynn's constant term, and its term in mean piston speed. */
   frictionBar: between(0.25, 0.8),
   frictionBarPerMS: between(0.015, 0.1),
+  /** What the alternator and other accessories take above 800 rpm, for each litre. */
+  accessoryWPerL: between(0, 500),
   /** The starter's stall torque at the crank, as a mean effective pressure on the flywheel's litres. */
   starterBar: between(3, 12),
   starterFreeRpm: between(80, 450),

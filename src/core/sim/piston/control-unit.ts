@@ -14,6 +14,8 @@ const CLOSED_PEDAL: f64 = 0.005;
 /** Overrun fuel is cut above the first multiple of idle, and returns below the second. */
 const CUT_ABOVE_IDLE: f64 = 2.4;
 const RESUME_ABOVE_IDLE: f64 = 1.75;
+/** The rise in speed that follows a start is no overrun. */
+const START_FLARE_S: f64 = 1.0;
 /** So late that the charge gives no work, and is still burning as the valve opens. */
 const NO_TORQUE_RETARD_DEG: f64 = 68.0;
 
@@ -23,6 +25,8 @@ const SPARK_RESERVE_DEG: f64 = 20.0;
 const SPARK_GAIN_DEG: f64 = 130.0;
 const AIR_GAIN: f64 = 0.22;
 const AIR_GAIN_PER_S: f64 = 0.4;
+/** A start errs towards too much air, since too little would stall it. */
+const STARTING_TRIM: f64 = 0.005;
 const MOST_TRIM: f64 = 0.25;
 /** Air that follows the speed down, so that the plenum is not empty when idle is reached. */
 const DASHPOT_SHARE: f64 = 0.6;
@@ -40,6 +44,7 @@ export class ControlUnit {
   private overLimit: boolean = false;
   private overLaunch: boolean = false;
   private overrun: boolean = false;
+  private runningS: f64 = 0.0;
   private overrunS: f64 = 0.0;
   private trim: f64 = 0.0;
   private laggedSpeed: f64 = 0.0;
@@ -82,7 +87,8 @@ export class ControlUnit {
     ignition.livePlugs = 2;
     ignition.equivalence = lerp(1.0, definition[PistonField.PowerEquivalence], smoothstep(0.7, 0.92, load));
     ignition.retardDeg = this.holdIdle(inputs.throttle, phase, rpm);
-    this.coast(closed, rpm);
+    this.runningS = phase === RunPhase.Running ? this.runningS + TICK_S : 0.0;
+    this.coast(closed && this.runningS > START_FLARE_S, rpm);
 
     const torqueCut: f64 = clamp(inputs.torqueCut, 0.0, 1.0);
     ignition.retardDeg = Math.max(ignition.retardDeg, NO_TORQUE_RETARD_DEG * Math.sqrt(torqueCut));
@@ -103,7 +109,7 @@ export class ControlUnit {
     const trendPerS: f64 = (speed - this.laggedSpeed) / TREND_S;
     const errorAhead: f64 = 1.0 - speed - LOOK_AHEAD_S * trendPerS;
     this.laggedSpeed += trendPerS * TICK_S;
-    if (phase !== RunPhase.Running) this.trim = 0.0;
+    if (phase !== RunPhase.Running) this.trim = STARTING_TRIM;
     else if (throttle < CLOSED_PEDAL && speed < 1.6 && trendPerS > -0.25) {
       const change: f64 = AIR_GAIN_PER_S * clamp(errorAhead, -0.08, 0.3) * TICK_S;
       this.trim = clamp(this.trim + change, -0.4 * usualAir, MOST_TRIM);

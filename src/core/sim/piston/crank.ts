@@ -1,5 +1,5 @@
 import { PistonField } from '../blocks/definition/piston';
-import { clamp, lerp, PI, RAD_PER_DEG, RAD_S_PER_RPM, toInt, wrap } from '../math';
+import { clamp, lerp, PI, RAD_PER_DEG, RAD_S_PER_RPM, smoothstep, toInt, wrap } from '../math';
 import { Shaft } from '../shaft';
 import { COUPLING_S } from '../timing';
 import { boreAreaM2, chamberAt, Column, ROW_DEG, ROWS_PER_TURN } from './geometry';
@@ -7,10 +7,12 @@ import { Interval } from './interval';
 
 /** Chen and Flynn's terms in peak pressure and in the square of the mean piston speed. */
 const FRICTION_PER_PEAK: f64 = 0.004;
-const FRICTION_PA_PER_MS2: f64 = 90.0;
+const FRICTION_PA_PER_MS2: f64 = 120.0;
 /** Boundary friction, which adds to the rest as the oil film thins below this piston speed. */
 const BOUNDARY_PA: f64 = 0.5e5;
 const BOUNDARY_MS: f64 = 0.6;
+/** Below this speed an alternator cannot give its full power. */
+const FULL_CHARGE_RAD_S: f64 = 800.0 * RAD_S_PER_RPM;
 /** However it is driven, valve float and windage keep an engine under this multiple of its redline. */
 const MOST_OVERSPEED: f64 = 1.6;
 
@@ -52,7 +54,7 @@ export class Crank {
     return (this.definition[PistonField.StrokeM] * Math.abs(this.shaft.speedRadS)) / PI;
   }
 
-  /** Chen-Flynn. `viscosity` is the oil's over its warm value, as it bears on friction. */
+  /** Chen-Flynn, and the accessories. `viscosity` is the oil's over its warm value, as it bears on friction. */
   rub(peakPa: f64, viscosity: f64): void {
     const definition: Float64Array = this.definition;
     const speedMS: f64 = this.pistonSpeedMS();
@@ -61,7 +63,13 @@ export class Crank {
     const boundaryPa: f64 = (BOUNDARY_PA * BOUNDARY_MS) / (BOUNDARY_MS + speedMS * speedMS);
     const meanPa: f64 =
       definition[PistonField.FrictionPa] + FRICTION_PER_PEAK * peakPa + viscosity * viscousPa + boundaryPa;
-    this.frictionNm = (meanPa * definition[PistonField.DisplacementM3]) / (4.0 * PI);
+    // An alternator holds its power, so its torque falls with speed. It cuts in just below idle.
+    const speedRadS: f64 = Math.abs(this.shaft.speedRadS);
+    const idleRadS: f64 = definition[PistonField.IdleRpm] * RAD_S_PER_RPM;
+    const charging: f64 = smoothstep(0.4 * idleRadS, 0.8 * idleRadS, speedRadS);
+    const accessoryNm: f64 =
+      (charging * definition[PistonField.AccessoryW]) / Math.max(speedRadS, FULL_CHARGE_RAD_S);
+    this.frictionNm = (meanPa * definition[PistonField.DisplacementM3]) / (4.0 * PI) + accessoryNm;
   }
 
   /** Lays out the coming interval's steps. Their speed runs in an unbroken line, since a staircase would whine. */

@@ -6,7 +6,7 @@ import { COUPLING_S } from '../timing';
 import { Flame } from './flame';
 import { energyJKg, gammaLessOne, GAS_R, temperatureOf } from './gas';
 import { chamberAt, Column, COLUMNS, FIRST_ROW_DEG, ROW_DEG, ROW_RAD } from './geometry';
-import { Backflow } from './intake';
+import { Backflow, RUNNER_DAMPING_PER_S } from './intake';
 import { CycleRecord } from './ledger';
 import { inflow, outflow } from './orifice';
 import { Primary } from './primary';
@@ -37,6 +37,7 @@ export class Cylinder {
   angleDeg: f64;
   /** Both valves are shut. */
   sealed: boolean = false;
+  energyJ: f64 = 0.0;
   pressurePa: f64 = AMBIENT_PA;
   temperatureK: f64 = 0.0;
   /** Over the last interval: the mean torque on the crank, and the heat released. */
@@ -49,7 +50,7 @@ export class Cylinder {
   private readonly usualKg: f64;
   private readonly usualMassFactor: f64;
   private massKg: f64 = 0.0;
-  private energyJ: f64 = 0.0;
+
   private airKg: f64 = 0.0;
   /** The flow down the runner in the last two steps. */
   private runnerKgS: f64 = 0.0;
@@ -94,6 +95,11 @@ export class Cylinder {
     this.airKg = this.massKg;
     this.flame.lit = false;
     this.last.heatJ = 0.0;
+  }
+
+  /** Its gas, what it has pushed back up its runner, and fuel that has yet to burn. */
+  heldKg(): f64 {
+    return this.massKg + this.backflow.massKg + this.flame.fuelKg * (1.0 - this.flame.burnt);
   }
 
   /** The fuel sent down the primary since the last call. */
@@ -289,6 +295,7 @@ export class Cylinder {
     const stepS: f64 = interval.stepS;
     const wallFactor: f64 = this.wallFactor();
     const inertia: f64 = intake.inertance / stepS;
+    const runnerImpedance: f64 = 1.5 * inertia + RUNNER_DAMPING_PER_S * intake.inertance;
     let massKg: f64 = this.massKg;
     let energyJ: f64 = this.energyJ;
     let airKg: f64 = this.airKg;
@@ -353,7 +360,7 @@ export class Cylinder {
         const runnerKgS: f64 = this.runnerKgS;
         const drivePa: f64 =
           interval.plenumPa[step] + inertia * (2.0 * runnerKgS - 0.5 * this.earlierRunnerKgS) - pressurePa;
-        const impedance: f64 = 1.5 * inertia + intake.drag * Math.abs(runnerKgS) + stiffness;
+        const impedance: f64 = runnerImpedance + intake.drag * Math.abs(runnerKgS) + stiffness;
         let inKgS: f64;
         if (drivePa > 0.0) {
           inKgS = inflow(areaM2, intake.chargeRT, pressurePa, drivePa, impedance);

@@ -11,6 +11,9 @@ import { inflow, outflow } from './orifice';
 const CHOKED_FLUX: f64 = 237.0;
 /** The plate's motor takes 60 ms from shut to open. */
 const PLATE_PER_S: f64 = 1.0 / 0.06;
+const GLIDE_S: f64 = 0.002;
+/** The boundary layer damps even a faint ringing in a runner, at this rate. */
+export const RUNNER_DAMPING_PER_S: f64 = 60.0;
 const RUNNER_FLAP_PER_S: f64 = 8.0;
 /** The cooling of the air by a kilogram of fuel in each kilogram, where 60% evaporates before the valve shuts. */
 const EVAPORATION_K: f64 = (0.6 * 350.0e3) / 1005.0;
@@ -34,7 +37,10 @@ export class Intake {
   chargeRT: f64 = GAS_R * AMBIENT_K;
   chargeJKg: f64 = enthalpyJKg(AMBIENT_K);
   private readonly definition: Float64Array;
+  /** The throttle's area glides to its new value, since a step in each tick would buzz. */
   private areaM2: f64 = 0.0;
+  private glidingM2: f64 = 0.0;
+  private wantedM2: f64 = 0.0;
   private supplyRatio: f64 = 1.0;
   private shortRunner: f64 = 0.0;
   private risePa: f64 = 0.0;
@@ -54,7 +60,7 @@ export class Intake {
     // A butterfly uncovers its bore slowly at first, and its linkage is made slower still.
     const opening: f64 = plate * (0.025 + 0.975 * plate * plate);
     this.plate = plate;
-    this.areaM2 = definition[PistonField.ThrottleM2] * opening + (idleAir * sweptKgS) / CHOKED_FLUX;
+    this.wantedM2 = definition[PistonField.ThrottleM2] * opening + (idleAir * sweptKgS) / CHOKED_FLUX;
   }
 
   tick(supply: AirSupply, rpm: f64, headK: f64, equivalence: f64): void {
@@ -89,7 +95,7 @@ export class Intake {
 
   /** Gives the cylinders the plenum's pressure through the coming interval, as an unbroken line. */
   foresee(interval: Interval): void {
-    const endPa: f64 = this.pressurePa + 0.5 * this.risePa;
+    const endPa: f64 = this.pressurePa + this.risePa;
     const stepPa: f64 = (endPa - this.foreseenPa) / (interval.steps as f64);
     for (let i: i32 = 0; i < interval.steps; i++)
       interval.plenumPa[i] = this.foreseenPa + stepPa * ((i as f64) + 0.5);
@@ -104,7 +110,10 @@ export class Intake {
     const impedance: f64 = stiffness * perRatio;
     let pressurePa: f64 = this.pressurePa;
     let sumKgS: f64 = 0.0;
+    const glide: f64 = interval.stepS / GLIDE_S;
     for (let i: i32 = 0; i < interval.steps; i++) {
+      this.glidingM2 += glide * (this.wantedM2 - this.glidingM2);
+      this.areaM2 += glide * (this.glidingM2 - this.areaM2);
       pressurePa -= stiffness * interval.drawKgS[i];
       const behindPa: f64 = pressurePa * perRatio;
       const drivePa: f64 = AMBIENT_PA - behindPa;

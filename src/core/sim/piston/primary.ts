@@ -1,6 +1,6 @@
 import { AMBIENT_K, AMBIENT_PA } from '../atmosphere';
 import { PistonField } from '../blocks/definition/piston';
-import { clamp, lerp, PI, toInt } from '../math';
+import { lerp, PI, toInt } from '../math';
 import { TICK_S } from '../timing';
 import { enthalpyJKg, GAS_R, soundSpeedMS } from './gas';
 import { Interval } from './interval';
@@ -8,9 +8,11 @@ import { Interval } from './interval';
 /** Room for a round trip along the longest cold pipe, at 24 kHz. */
 const LINE_STEPS: i32 = 512;
 const HOT_SOUND_M_S: f64 = 620.0;
-/** A crest outruns still gas by (γ + 1)/2γ of its relative pressure. This is eased for the strongest pulses. */
-const STEEPENING_PER_PA: f64 = 0.55 / AMBIENT_PA;
-const STRONGEST_PA: f64 = 0.9 * AMBIENT_PA;
+// These two go with a wave's strength, p / (p₀ + |p|), which is about γ times the Mach number of its gas.
+/** A crest outruns still gas by nearly (γ + 1)/2γ of its strength. */
+const STEEPENING: f64 = 0.75;
+/** The jet into the collector loses its dynamic pressure, which is this share of the wave for each unit of strength. */
+const JET_LOSS: f64 = 0.45;
 /** Turbulent friction takes this share of a wave in each pipe diameter that it travels. */
 const LOSS_PER_DIAMETER: f64 = 0.0035;
 /** The boundary layer takes the highest frequencies too: the time constant for each metre. */
@@ -19,7 +21,7 @@ const SMOOTHING_S_PER_M: f64 = 2.5e-5;
 const PORT_WALL_K: f64 = 380.0;
 const STEEL_J_M2_K: f64 = 7900.0 * 500.0 * 0.0012;
 const RADIATION_W_M2_K4: f64 = 0.7 * 5.67e-8;
-const OUTSIDE_W_M2_K: f64 = 35.0;
+const OUTSIDE_W_M2_K: f64 = 25.0;
 const GAS_CP_J_KG_K: f64 = 1200.0;
 
 /** The pipe from one exhaust valve to its collector: a delay line each way, and a wall that heats. */
@@ -44,7 +46,9 @@ export class Primary {
   private readonly stepS: f64;
   private readonly gain: f64;
   private readonly smoothing: f64;
+  /** The outward delay glides to its new value, since a jump in each tick would buzz. */
   private outwardSteps: f64 = 1.0;
+  private wantedSteps: f64 = 1.0;
   private arrivingPa: f64 = 0.0;
 
   constructor(definition: Float64Array, interval: Interval, lengthM: f64, wallK: f64) {
@@ -64,25 +68,26 @@ export class Primary {
     this.gain = 1.0 / (1.0 + (2.0 * LOSS_PER_DIAMETER * lengthM) / diameterM);
     this.smoothing = interval.stepS / (interval.stepS + SMOOTHING_S_PER_M * lengthM);
     this.warm(0.0, wallK);
+    this.outwardSteps = this.wantedSteps;
   }
 
   /** Once a tick: the gas from the valve heats the wall, and its temperature sets the speed of the waves. */
   warm(flowKgS: f64, valveK: f64): void {
     const flux: f64 = flowKgS / this.areaM2;
     // The cooled port takes a share of the heat first, and a larger one from a slow stream.
-    const portK: f64 = lerp(valveK, PORT_WALL_K, 0.15 + 0.25 / (1.0 + 0.2 * flux));
+    const portK: f64 = lerp(valveK, PORT_WALL_K, 0.11 + 0.25 / (1.0 + 0.2 * flux));
     // Pulsing flow in a pipe, as the three-quarter power of its mass flux.
     const root: f64 = Math.sqrt(flux);
-    const insideWK: f64 = this.wallM2 * (10.0 + 14.0 * root * Math.sqrt(root));
+    const insideWK: f64 = this.wallM2 * (10.0 + 26.0 * root * Math.sqrt(root));
     const streamWK: f64 = 2.0 * GAS_CP_J_KG_K * flowKgS;
     const settledK: f64 = lerp(this.wallK, portK, streamWK / (streamWK + insideWK));
-    this.gasK += (settledK - this.gasK) * TICK_S * Math.min(2.0 + flux, 40.0);
+    this.gasK += (settledK - this.gasK) * TICK_S * Math.min(2.0 + flux, 12.0);
     this.wallK += (insideWK * (this.gasK - this.wallK) * TICK_S) / (STEEL_J_M2_K * this.wallM2);
     this.cool(TICK_S);
 
     const speedMS: f64 = soundSpeedMS(this.gasK);
     const roundTrip: f64 = (2.0 * this.lengthM) / (speedMS * this.stepS);
-    this.outwardSteps = Math.max(roundTrip - (this.inwardSteps as f64), 1.0);
+    this.wantedSteps = Math.max(roundTrip - (this.inwardSteps as f64), 1.0);
     this.impedance = speedMS / this.areaM2;
     this.gasRT = GAS_R * this.gasK;
     this.gasJKg = enthalpyJKg(this.gasK);
@@ -101,10 +106,11 @@ export class Primary {
     const outward: Float64Array = this.outward;
     const inward: Float64Array = this.inward;
     const mask: i32 = this.mask;
-    const delay: f64 = this.outwardSteps;
+    let delay: f64 = this.outwardSteps;
+    const glide: f64 = (0.25 * (this.wantedSteps - delay)) / (interval.steps as f64);
     const whole: i32 = toInt(delay);
     const part: f64 = delay - (whole as f64);
-    const leadPerPa: f64 = delay * STEEPENING_PER_PA;
+    const mostLead: f64 = Math.min(0.5 * (delay + (this.inwardSteps as f64)), delay) * STEEPENING;
     const keep: f64 = 1.0 - this.smoothing;
     const take: f64 = this.smoothing * this.gain;
     const clock: i32 = interval.clock;
@@ -113,9 +119,11 @@ export class Primary {
     let earlierPa: f64 = outward[(clock - whole - 1) & mask];
     for (let i: i32 = 0; i < steps; i++) {
       const now: i32 = clock + i;
+      delay += glide;
       const duePa: f64 = outward[(now - whole) & mask];
-      const lag: f64 =
-        delay - leadPerPa * clamp(lerp(duePa, earlierPa, part), -0.5 * STRONGEST_PA, STRONGEST_PA);
+      const crestPa: f64 = lerp(duePa, earlierPa, part);
+      const strength: f64 = crestPa / (AMBIENT_PA + Math.abs(crestPa));
+      const lag: f64 = delay - mostLead * strength;
       const back: i32 = toInt(lag);
       const wavePa: f64 = lerp(
         outward[(now - back) & mask],
@@ -123,10 +131,11 @@ export class Primary {
         lag - (back as f64),
       );
       earlierPa = duePa;
-      arrivingPa = keep * arrivingPa + take * wavePa;
+      arrivingPa = keep * arrivingPa + take * wavePa * (1.0 - JET_LOSS * Math.abs(strength));
       inward[now & mask] = arrivingPa;
       sumPa[i] += arrivingPa;
     }
+    this.outwardSteps = delay;
     // A dying echo would sink into subnormal numbers, which are slow.
     this.arrivingPa = Math.abs(arrivingPa) < 1e-12 ? 0.0 : arrivingPa;
   }

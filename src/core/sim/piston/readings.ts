@@ -3,7 +3,7 @@ import { PistonField } from '../blocks/definition/piston';
 import { Snap } from '../blocks/snapshot/common';
 import { CYLINDER_READINGS, CYLINDER_STRIDE, CylinderSnap, PistonSnap } from '../blocks/snapshot/piston';
 import { Cylinder } from './cylinder';
-import { FUEL_J_KG, STOICHIOMETRIC_FUEL_AIR } from './gas';
+import { FUEL_J_KG, GAS_R, STOICHIOMETRIC_FUEL_AIR } from './gas';
 import { GasPath } from './gas-path';
 
 /** The share of a full charge that burns in one degree, at the height of a usual burn. */
@@ -65,6 +65,7 @@ function publishCylinders(snapshot: Float64Array, path: GasPath, rpm: f64): void
 /** Writes the readings that come from the gas path alone. */
 export function publishGasPath(snapshot: Float64Array, path: GasPath, rpm: f64): void {
   publishCylinders(snapshot, path, rpm);
+  publishLedger(snapshot, path);
   const intake = path.around.intake;
   snapshot[PistonSnap.ManifoldKpa] = intake.meanPa * 1e-3;
   snapshot[PistonSnap.ManifoldC] = intake.temperatureK - ZERO_CELSIUS_K;
@@ -80,8 +81,20 @@ export function publishGasPath(snapshot: Float64Array, path: GasPath, rpm: f64):
   }
   snapshot[PistonSnap.ExhaustKpa] = (exhaustPa * 1e-3) / (path.collectors.length as f64);
   snapshot[Snap.EgtC] = exhaustK / (path.collectors.length as f64) - ZERO_CELSIUS_K;
+}
 
+function publishLedger(snapshot: Float64Array, path: GasPath): void {
+  const intake = path.around.intake;
   const ledger = path.around.ledger;
+  let heldKg: f64 =
+    (intake.pressurePa * path.around.definition[PistonField.PlenumM3]) / (GAS_R * intake.temperatureK);
+  let heldJ: f64 = 0.0;
+  for (let i: i32 = 0; i < path.cylinders.length; i++) {
+    heldKg += path.cylinders[i].heldKg();
+    heldJ += path.cylinders[i].energyJ;
+  }
+  snapshot[PistonSnap.HeldKg] = heldKg;
+  snapshot[PistonSnap.HeldJ] = heldJ;
   snapshot[Snap.FuelUsedKg] = ledger.fuelKg;
   snapshot[PistonSnap.AirInKg] = intake.totalKg;
   snapshot[PistonSnap.GasOutKg] = ledger.gasOutKg;

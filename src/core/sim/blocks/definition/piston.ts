@@ -18,6 +18,7 @@ export enum PistonField {
   ReciprocatingKg,
   FrictionPa,
   FrictionPaPerMS,
+  AccessoryW,
   StarterStallNm,
   StarterFreeRpm,
 

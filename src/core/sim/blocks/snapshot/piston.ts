@@ -36,6 +36,9 @@ export enum PistonSnap {
   WallLossJ,
   /** The enthalpy that left the cylinders, less what entered them. */
   GasLossJ,
+  /** What is now between the throttle and the exhaust valves, and the energy of the gas in the cylinders. */
+  HeldKg,
+  HeldJ,
 }
 
 /** Cylinder i+1's readings start at CYLINDER_READINGS + i * CYLINDER_STRIDE. */
