@@ -29,6 +29,11 @@ export function gammaLessOne(temperatureK: f64): f64 {
   return 0.372 - 6.5e-5 * temperatureK;
 }
 
+/** The same as `temperatureOf`, by one Newton step from a temperature nearby. It saves a root. */
+export function temperatureNear(nearK: f64, specificEnergyJKg: f64): f64 {
+  return nearK + (specificEnergyJKg - energyJKg(nearK)) * (gammaLessOne(nearK) * (1.0 / GAS_R));
+}
+
 export function soundSpeedMS(temperatureK: f64): f64 {
   return Math.sqrt((1.0 + gammaLessOne(temperatureK)) * GAS_R * temperatureK);
 }

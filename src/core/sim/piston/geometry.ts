@@ -1,6 +1,7 @@
 import { PistonField } from '../blocks/definition/piston';
 import { cos, lerp, PI, pow, RAD_PER_DEG, sin, toInt, TWO_PI } from '../math';
 
+export const CYCLE_DEG: f64 = 720.0;
 /** The table covers a cycle from firing top centre, with room for the earliest and latest valve closing. */
 export const FIRST_ROW_DEG: f64 = -240.0;
 export const ROW_DEG: f64 = 2.0;
