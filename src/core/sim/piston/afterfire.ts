@@ -51,7 +51,9 @@ export class Afterfire {
   swell(interval: Interval, sumPa: Float64Array, paPerKgS: f64): void {
     for (let i: i32 = 0; i < interval.steps && this.progress < 1.0; i++) {
       const left: f64 = 1.0 - this.progress;
-      sumPa[i] += paPerKgS * this.swellKg * this.progressPerS * 20.0 * this.progress * left * left * left;
+      const arch: f64 = this.progress * left * left;
+      // The factor makes the shape's area 1.
+      sumPa[i] += paPerKgS * this.swellKg * this.progressPerS * 105.0 * arch * arch;
       this.progress += this.progressPerS * interval.stepS;
     }
   }
