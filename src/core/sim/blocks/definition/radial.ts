@@ -1,0 +1,5 @@
+export enum RadialField {
+  PropellerDiameterM = 1792,
+  /** The impeller's tip speed for each rad/s of the crank. */
+  ImpellerArmM,
+}
