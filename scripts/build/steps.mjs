@@ -10,4 +10,14 @@ export const STEPS = {
     inputs: ['build/kernel.wasm', 'src/api/engine/worklet', 'src/core/run/instance.ts', 'package-lock.json'],
     outputs: ['public/engine-worklet.js', 'public/kernel.wasm', 'public/canvaskit.wasm'],
   },
+  'kernel-c': {
+    needs: ['kernel'],
+    inputs: ['build/kernel.wasm'],
+    outputs: ['modules/engine-kernel/cpp/generated/kernel.c'],
+  },
+  cli: {
+    needs: ['kernel'],
+    inputs: ['build/kernel.wasm', 'src/core', 'src/api/cli', 'src/api/engine/node.ts'],
+    outputs: ['dist/cli.mjs', 'dist/kernel.wasm'],
+  },
 };

@@ -9,7 +9,7 @@ import { initialControls } from '@/core/run/controls';
 import { Control } from '@/core/sim/blocks/controls';
 import { showToast } from '@/ui/toast';
 
-import { useEngine, useGearbox, useListenPosition } from './use-machine';
+import { useEngine, useListenPosition } from './use-machine';
 import { useRunSignal } from './use-run';
 
 const PREFERENCE_CONTROLS = [Control.ClutchMode, Control.DriveMode, Control.Listen];
@@ -18,7 +18,6 @@ const PREFERENCE_CONTROLS = [Control.ClutchMode, Control.DriveMode, Control.List
 export function RunKeeper(): null {
   const { t } = useTranslation();
   const engine = useEngine();
-  const gearbox = useGearbox();
   const listenPos = useListenPosition();
   const clutchMode = useSettings((settings) => settings.clutchMode);
   const driveMode = useSettings((settings) => settings.driveMode);
@@ -26,8 +25,8 @@ export function RunKeeper(): null {
   useEffect(() => {
     crashReporter.log(`Loading ${engine.id}`);
     // A new seed for each load, so that no two trees or idles are the same.
-    void liveRun.load({ engine, gearbox, seed: Date.now() % 2 ** 31 });
-  }, [engine, gearbox]);
+    void liveRun.load({ engine, seed: Date.now() % 2 ** 31 });
+  }, [engine]);
 
   useEffect(() => {
     const apply = (): void => {

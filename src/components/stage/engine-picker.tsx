@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useEngine } from '@/components/run/use-machine';
 import { changeSettings } from '@/components/settings/change-settings';
-import { ENGINE_IDS } from '@/core/catalog/ids';
+import { CAR_ENGINE_IDS } from '@/core/catalog/ids';
 import { Button } from '@/ui/button';
 import { Sheet } from '@/ui/sheet';
 
@@ -12,7 +12,7 @@ export function EnginePicker({ onClose }: { onClose(): void }): ReactElement {
   const engine = useEngine();
   return (
     <Sheet title={t('stage.engines')} onClose={onClose}>
-      {ENGINE_IDS.map((id) => (
+      {CAR_ENGINE_IDS.map((id) => (
         <Button
           key={id}
           label={t(`engines.name.${id}`)}

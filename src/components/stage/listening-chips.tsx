@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useEngine, useListenPosition } from '@/components/run/use-machine';
+import { useListenPosition } from '@/components/run/use-machine';
 import { changeSettings } from '@/components/settings/change-settings';
 import { LISTEN_POSITIONS } from '@/core/choices';
 import { Tap } from '@/ui/button';
@@ -12,7 +12,6 @@ import { color, radius, space } from '@/ui/tokens';
 export function ListeningChips(): ReactElement {
   const { t } = useTranslation();
   const heard = useListenPosition();
-  const names = useEngine().kind === 'car' ? 'position' : 'aircraftPosition';
   return (
     <View role="radiogroup" aria-label={t('stage.listening')} style={styles.row}>
       {LISTEN_POSITIONS.map((position) => (
@@ -24,7 +23,7 @@ export function ListeningChips(): ReactElement {
         >
           <View style={[styles.chip, position === heard && styles.heard]}>
             <Text variant="label" tone={position === heard ? 'accent' : 'dim'} maxFontSizeMultiplier={1.1}>
-              {t(`stage.${names}.${position}`)}
+              {t(`stage.position.${position}`)}
             </Text>
           </View>
         </Tap>

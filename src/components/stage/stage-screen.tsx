@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Cluster } from '@/components/clusters/cluster';
-import { Cockpit } from '@/components/cockpits/cockpit';
-import { ControlPod } from '@/components/controls/control-pod';
+import { StartButton } from '@/components/controls/start-button';
+import { ThrottlePedal } from '@/components/controls/throttle-pedal';
 import { EngineView } from '@/components/engine-view/engine-view';
 import { useEngine } from '@/components/run/use-machine';
 import { useLayout } from '@/ui/layout';
@@ -22,7 +22,7 @@ export function StageScreen(): ReactElement {
     width: layout.width - insets.left - insets.right,
     height: layout.height - insets.top - insets.bottom,
   };
-  const regions = stageRegions(area, layout, engine.kind !== 'car');
+  const regions = stageRegions(area);
   const chipsInBar = layout.isLandscape || layout.isTablet;
   return (
     <View style={styles.screen}>
@@ -31,13 +31,13 @@ export function StageScreen(): ReactElement {
           <EngineView engine={engine} />
         </View>
         <View testID="instruments" style={[styles.region, regions.instruments]}>
-          {engine.kind === 'car' ? <Cluster engine={engine} /> : <Cockpit engine={engine} />}
+          <Cluster engine={engine} />
         </View>
-        <View style={[styles.region, regions.leftPod]}>
-          <ControlPod thumb="left" />
+        <View style={[styles.region, styles.pod, regions.leftPod]}>
+          <StartButton />
         </View>
-        <View style={[styles.region, regions.rightPod]}>
-          <ControlPod thumb="right" />
+        <View style={[styles.region, styles.pod, regions.rightPod]}>
+          <ThrottlePedal />
         </View>
         <TopBar>{chipsInBar && <ListeningChips />}</TopBar>
         {!chipsInBar && (
@@ -53,5 +53,6 @@ export function StageScreen(): ReactElement {
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: color.ground, userSelect: 'none' },
   region: { position: 'absolute' },
+  pod: { alignItems: 'center', justifyContent: 'center' },
   chips: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
 });

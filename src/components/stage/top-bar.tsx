@@ -5,7 +5,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useEngine } from '@/components/run/use-machine';
+import { useSettings } from '@/api/storage/settings';
 import { IconButton, Tap } from '@/ui/button';
 import { Text } from '@/ui/text';
 import { color, space } from '@/ui/tokens';
@@ -15,7 +15,7 @@ import { EnginePicker } from './engine-picker';
 /** The engine's name and the ways off the Stage. `children` go between them. */
 export function TopBar({ children }: { children?: ReactNode }): ReactElement {
   const { t } = useTranslation();
-  const name = t(`engines.name.${useEngine().id}`);
+  const name = t(`engines.name.${useSettings((settings) => settings.selectedEngineId)}`);
   const [picking, setPicking] = useState(false);
   return (
     <View style={styles.bar}>

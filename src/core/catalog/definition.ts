@@ -1,38 +1,27 @@
 import { Def, DEFINITION_LENGTH, MachineKind } from '@/core/sim/blocks/definition/common';
 
-import { encodeRadial, encodeTurbofan } from './aircraft/encode';
-import { encodeCar } from './cars/encode';
+import { encodeRadial } from './aircraft/encode';
 import type { EngineDef } from './engines';
-import type { GearboxType } from './ids';
 import { encodePiston } from './piston/encode';
-import { encodeSound } from './sound/encode';
 
 export interface MachineChoice {
   engine: EngineDef;
-  /** The car's default when left out. */
-  gearbox?: GearboxType;
   seed?: number;
 }
 
 /** Lays a machine out as the kernel's definition block. */
-export function encodeDefinition({ engine, gearbox, seed = 1 }: MachineChoice): Float64Array {
+export function encodeDefinition({ engine, seed = 1 }: MachineChoice): Float64Array {
   const block = new Float64Array(DEFINITION_LENGTH);
   block[Def.Seed] = seed;
-  encodeSound(engine, block);
   switch (engine.kind) {
     case 'car':
       block[Def.Kind] = MachineKind.Car;
       encodePiston(engine, block);
-      encodeCar(engine, gearbox, block);
       break;
     case 'radial':
       block[Def.Kind] = MachineKind.Radial;
       encodePiston(engine, block);
       encodeRadial(engine, block);
-      break;
-    case 'turbofan':
-      block[Def.Kind] = MachineKind.Turbofan;
-      encodeTurbofan(engine, block);
       break;
   }
   return block;

@@ -1,14 +1,12 @@
-import { AIRLINER, FIGHTER, RADIAL } from './aircraft/engines';
-import type { RadialDef, TurbofanDef } from './aircraft/schema';
+import { RADIAL } from './aircraft/engines';
+import type { RadialDef } from './aircraft/schema';
 import type { EngineId } from './ids';
 import { CAR_ENGINES } from './piston/engines';
 import type { CarEngineDef } from './piston/schema';
 
-export type EngineDef = CarEngineDef | TurbofanDef | RadialDef;
+export type EngineDef = CarEngineDef | RadialDef;
 
 export const ENGINES = {
   ...CAR_ENGINES,
-  airliner: AIRLINER,
-  fighter: FIGHTER,
   radial9: RADIAL,
 } satisfies Record<EngineId, EngineDef>;

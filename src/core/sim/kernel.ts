@@ -7,7 +7,6 @@ import { Machine } from './machine';
 import { approach, smoothstep, toInt } from './math';
 import { Radial } from './radial/radial';
 import { FRAMES_PER_TICK, MAX_BLOCK_FRAMES, TICK_S } from './timing';
-import { Turbofan } from './turbofan/turbofan';
 
 /** Loading, pausing and skipping all fade over 20 ms, so that nothing clicks. */
 const FADE_PER_FRAME: f64 = 1.0 / 960.0;
@@ -16,7 +15,6 @@ const SKIP_TICKS: i32 = 16;
 
 function buildMachine(context: Context): Machine {
   const kind: i32 = toInt(context.definition[Def.Kind]);
-  if (kind === MachineKind.Turbofan) return new Turbofan(context);
   if (kind === MachineKind.Radial) return new Radial(context);
   return new Car(context);
 }
@@ -128,6 +126,5 @@ export class Kernel {
     snapshot[Snap.TimeS] = context.timeS;
     snapshot[Snap.AtRest] = this.machine.isAtRest() && context.field.isSilent() ? 1.0 : 0.0;
     snapshot[Snap.Skipping] = this.skipping ? 1.0 : 0.0;
-    snapshot[Snap.SoundDbA] = context.field.levelDbA();
   }
 }

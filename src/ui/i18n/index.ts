@@ -1,33 +1,12 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import { clusters } from './strings/clusters';
-import { cockpits } from './strings/cockpits';
 import { common } from './strings/common';
-import { controls } from './strings/controls';
 import { engines } from './strings/engines';
-import { focus } from './strings/focus';
-import { garage } from './strings/garage';
-import { leaderboard } from './strings/leaderboard';
-import { pro } from './strings/pro';
 import { settings } from './strings/settings';
 import { stage } from './strings/stage';
-import { strip } from './strings/strip';
 
-export const FEATURES = {
-  common,
-  engines,
-  stage,
-  settings,
-  controls,
-  cockpits,
-  strip,
-  clusters,
-  garage,
-  focus,
-  pro,
-  leaderboard,
-};
+export const FEATURES = { common, engines, stage, settings };
 
 type Features = typeof FEATURES;
 

@@ -1,8 +1,6 @@
 import { RadialField } from '@/core/sim/blocks/definition/radial';
 
-import type { RadialDef, TurbofanDef } from './schema';
-
-export function encodeTurbofan(_engine: TurbofanDef, _block: Float64Array): void {}
+import type { RadialDef } from './schema';
 
 export function encodeRadial(engine: RadialDef, block: Float64Array): void {
   block[RadialField.PropellerDiameterM] = engine.propellerDiameterM;

@@ -1,29 +1,5 @@
 import { TYPICAL_PISTON } from '../piston/typical';
-import type { RadialDef, TurbofanDef } from './schema';
-
-export const AIRLINER: TurbofanDef = {
-  id: 'airliner',
-  kind: 'turbofan',
-  tier: 'free',
-  carId: null,
-  defaultGearboxId: null,
-  layout: 'separate-flow',
-  fanDiameterM: 1.549,
-  fanBlades: 24,
-  stages: { fan: 1, booster: 3, compressor: 9, highTurbine: 1, lowTurbine: 4 },
-};
-
-export const FIGHTER: TurbofanDef = {
-  id: 'fighter',
-  kind: 'turbofan',
-  tier: 'pro',
-  carId: null,
-  defaultGearboxId: null,
-  layout: 'mixed-flow',
-  fanDiameterM: 0.88,
-  fanBlades: 38,
-  stages: { fan: 3, booster: 0, compressor: 10, highTurbine: 2, lowTurbine: 2 },
-};
+import type { RadialDef } from './schema';
 
 export const RADIAL: RadialDef = {
   ...TYPICAL_PISTON,

@@ -1,23 +1,6 @@
 import { z } from 'zod';
 
-import { identityShape } from '../identity';
 import { pistonShape } from '../piston/schema';
-
-export const turbofanSchema = z.strictObject({
-  ...identityShape,
-  kind: z.literal('turbofan'),
-  layout: z.enum(['separate-flow', 'mixed-flow']),
-  fanDiameterM: z.number(),
-  fanBlades: z.int(),
-  stages: z.strictObject({
-    fan: z.int(),
-    booster: z.int(),
-    compressor: z.int(),
-    highTurbine: z.int(),
-    lowTurbine: z.int(),
-  }),
-});
-export type TurbofanDef = z.infer<typeof turbofanSchema>;
 
 export const radialSchema = z.strictObject({
   ...pistonShape,

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
-import { radialSchema, turbofanSchema } from '../aircraft/schema';
+import { radialSchema } from '../aircraft/schema';
 import type { EngineDef } from '../engines';
 import { manifoldOf } from './consistency';
 import { carEngineSchema, type PistonDef, pistonShape } from './schema';
 
 type Changes = Partial<PistonDef>;
 
-const SCHEMAS = { car: carEngineSchema, radial: radialSchema, turbofan: turbofanSchema };
+const SCHEMAS = { car: carEngineSchema, radial: radialSchema };
 const FIXED_FIELDS = ['id', 'kind'];
 const pistonChanges = z.object(pistonShape).partial();
 
@@ -77,6 +77,6 @@ export function overrideEngine<Engine extends EngineDef>(
     if (!Object.hasOwn(engine, field)) throw new OverrideError(`${field}: ${engine.id} has no such field`);
     if (FIXED_FIELDS.includes(field)) throw new OverrideError(`${field}: cannot be changed`);
   }
-  const derived = engine.kind === 'turbofan' ? engine : derive(engine, parse(pistonChanges, changes));
+  const derived = derive(engine, parse(pistonChanges, changes));
   return parse<EngineDef>(SCHEMAS[engine.kind], { ...derived, ...changes }) as Engine;
 }

@@ -3,6 +3,7 @@ import { Context } from '../context';
 import { clamp, lerp, PI, toInt } from '../math';
 import { soundSpeedMS } from '../piston/gas';
 import { BLOCK_STEPS } from '../piston/interval';
+import { Random } from '../random';
 import { Source } from '../sound/source';
 import { STEP_S } from '../timing';
 import { ExhaustPort } from './port';
@@ -10,7 +11,13 @@ import { ExhaustPort } from './port';
 const LINE_STEPS: i32 = 512;
 /** The collector's pipe ends in the catalyst's wider can, which sends back part of each wave inverted. */
 const CAN_REFLECTION: f64 = -0.5;
-const SILENCER_SMOOTHING: f64 = 0.12;
+/** The silencer passes flow below about 1 kHz, and the straight-through core leaks a little of the rest. */
+const SILENCER_SMOOTHING: f64 = 0.25;
+const CORE_LEAK: f64 = 0.08;
+const SILENCER_TRANSMISSION: f64 = 0.4;
+/** The tailpipe's turbulence as a share of its flow, and its bandwidth of about 850 Hz. */
+const TURBULENCE: f64 = 0.09;
+const TURBULENCE_SMOOTHING: f64 = 0.2;
 
 /** One collector's pipe and silencer, or one open stack. */
 class Branch {
@@ -20,8 +27,13 @@ class Branch {
   private readonly line: Float64Array = new Float64Array(LINE_STEPS);
   private clock: i32 = 0;
   private flowKgS: f64 = 0.0;
+  private outflowKgS: f64 = 0.0;
+  private eddy: f64 = 0.0;
+  private turbulence: f64 = 0.0;
+  private readonly random: Random;
 
-  constructor(port: ExhaustPort, source: Source, lengthM: f64) {
+  constructor(port: ExhaustPort, source: Source, lengthM: f64, random: Random) {
+    this.random = random;
     this.port = port;
     this.source = source;
     this.lengthM = lengthM;
@@ -31,11 +43,17 @@ class Branch {
     const port: ExhaustPort = this.port;
     const open: boolean = this.lengthM === 0.0;
     for (let i: i32 = 0; i < BLOCK_STEPS; i++) {
-      const change: f64 =
-        (open ? 1.0 : SILENCER_SMOOTHING) * (port.leavingPa[i] / port.impedance - this.flowKgS);
-      this.flowKgS += change;
+      const inflowKgS: f64 = port.leavingPa[i] / port.impedance;
+      this.flowKgS += SILENCER_SMOOTHING * (inflowKgS - this.flowKgS);
+      this.eddy += TURBULENCE_SMOOTHING * (this.random.signed() - this.eddy);
+      this.turbulence += TURBULENCE_SMOOTHING * (this.eddy - this.turbulence);
+      const passedKgS: f64 = open
+        ? inflowKgS
+        : SILENCER_TRANSMISSION * lerp(this.flowKgS, inflowKgS, CORE_LEAK);
+      const change: f64 = passedKgS * (1.0 + TURBULENCE * this.turbulence) - this.outflowKgS;
+      this.outflowKgS += change;
       // A monopole radiates the rate of change of its mass flow.
-      this.source.samples[firstStep + i] += ((open ? 1.0 : 0.4) * change) / (4.0 * PI * STEP_S);
+      this.source.samples[firstStep + i] += change / (4.0 * PI * STEP_S);
       this.line[(this.clock + i) & (LINE_STEPS - 1)] = port.leavingPa[i];
     }
     this.clock = (this.clock + BLOCK_STEPS) & (LINE_STEPS - 1);
@@ -67,7 +85,9 @@ export class ExhaustSystem {
     const lengthM: f64 = stacks ? 0.0 : context.definition[PistonField.CollectorM];
     for (let i: i32 = 0; i < ports.length; i++) {
       const across: f64 = ((i as f64) + 0.5) / (ports.length as f64) - 0.5;
-      this.branches.push(new Branch(ports[i], context.field.addSource(1.6 * across, 0.3, 2.0), lengthM));
+      this.branches.push(
+        new Branch(ports[i], context.field.addSource(1.6 * across, 0.3, 2.0), lengthM, context.newRandom()),
+      );
     }
   }
 

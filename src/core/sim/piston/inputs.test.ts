@@ -2,7 +2,6 @@ import { ENGINES } from '@/core/catalog/engines';
 import { encodePiston } from '@/core/catalog/piston/encode';
 import type { PistonDef } from '@/core/catalog/piston/schema';
 import { TYPICAL_PISTON } from '@/core/catalog/piston/typical';
-import { encodeSound } from '@/core/catalog/sound/encode';
 
 import { Magnetos } from '../blocks/controls';
 import { DEFINITION_LENGTH } from '../blocks/definition/common';
@@ -43,7 +42,6 @@ class Fan extends Load {
 /** The engine alone, as JavaScript, so that a test can set what only a machine otherwise does. */
 function bench(definition: PistonDef, nmPerRadS2: number) {
   const block = new Float64Array(DEFINITION_LENGTH);
-  encodeSound(ENGINES[definition.id], block);
   encodePiston(definition, block);
   const context = new Context(block, new Float64Array(SNAPSHOT_LENGTH));
   const engine = new PistonEngine(context);

@@ -1,46 +1,72 @@
-import { clamp } from '../math';
+import { approach } from '../math';
 import { FRAMES_PER_TICK, STEPS_PER_TICK } from '../timing';
-import { Source } from './source';
+import { Ear } from './ear';
+import { Interpolator } from './interpolator';
+import { listeningPositions, Position } from './positions';
+import { HISTORY_STEPS, Source } from './source';
 
-const FULL_SCALE_PA: f64 = 50.0;
+/** A change of position cross-fades over 64 ms. */
+const FADE_PER_TICK: f64 = 1.0 / 64.0;
+const SILENCE: f64 = 1e-4;
 
 /** Carries each source's sound to the two ears. */
 export class SoundField {
   readonly left: Float64Array = new Float64Array(FRAMES_PER_TICK);
   readonly right: Float64Array = new Float64Array(FRAMES_PER_TICK);
   private readonly sources: Source[] = [];
+  /** The left and then the right ear of each position. */
+  private readonly ears: Ear[] = [];
+  private readonly weights: Float64Array;
+  private readonly leftChannel: Interpolator = new Interpolator();
+  private readonly rightChannel: Interpolator = new Interpolator();
+  private clock: i32 = 0;
 
-  constructor(_definition: Float64Array) {}
+  constructor() {
+    const positions: Position[] = listeningPositions();
+    this.weights = new Float64Array(positions.length);
+    for (let i: i32 = 0; i < positions.length; i++) {
+      this.ears.push(new Ear(positions[i], -1.0));
+      this.ears.push(new Ear(positions[i], 1.0));
+    }
+  }
 
   /** Call it while building the machine. */
   addSource(x: f64, y: f64, z: f64): Source {
     const source = new Source(x, y, z);
     this.sources.push(source);
+    for (let i: i32 = 0; i < this.ears.length; i++) this.ears[i].connect(source);
     return source;
   }
 
   /** Turns this tick's sources into `left` and `right`, as heard at a `Listen` position. */
-  mix(_position: i32): void {
-    for (let step: i32 = 0; step < STEPS_PER_TICK; step++) {
-      let sum: f64 = 0.0;
-      for (let i: i32 = 0; i < this.sources.length; i++) sum += this.sources[i].samples[step];
-      const sample: f64 = clamp(sum / FULL_SCALE_PA, -1.0, 1.0);
-      this.left[2 * step] = this.left[2 * step + 1] = sample;
-      this.right[2 * step] = this.right[2 * step + 1] = sample;
-    }
+  mix(position: i32): void {
+    const clock: i32 = this.clock;
     this.discard();
+    for (let i: i32 = 0; i < this.weights.length; i++) {
+      const before: f64 = this.weights[i];
+      const after: f64 = approach(before, i === position ? 1.0 : 0.0, FADE_PER_TICK);
+      if (before + after === 0.0) continue;
+      this.weights[i] = after;
+      this.ears[2 * i].hear(clock, this.leftChannel.input, before, after);
+      this.ears[2 * i + 1].hear(clock, this.rightChannel.input, before, after);
+    }
+    this.leftChannel.writeTo(this.left);
+    this.rightChannel.writeTo(this.right);
   }
 
-  /** Drops this tick's sources unheard. */
+  /** Sends this tick's sources on their way, whether or not anyone listens. */
   discard(): void {
-    for (let i: i32 = 0; i < this.sources.length; i++) this.sources[i].samples.fill(0.0);
+    for (let s: i32 = 0; s < this.sources.length; s++) {
+      const source: Source = this.sources[s];
+      for (let i: i32 = 0; i < STEPS_PER_TICK; i++) {
+        source.history[(this.clock + i) & (HISTORY_STEPS - 1)] = source.samples[i];
+        source.samples[i] = 0.0;
+      }
+    }
+    this.clock = (this.clock + STEPS_PER_TICK) & (HISTORY_STEPS - 1);
   }
 
   isSilent(): boolean {
-    return Math.abs(this.left[0]) < 1e-5;
-  }
-
-  levelDbA(): f64 {
-    return 0.0;
+    return Math.abs(this.left[0]) + Math.abs(this.right[STEPS_PER_TICK]) < SILENCE;
   }
 }

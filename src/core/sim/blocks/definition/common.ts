@@ -11,6 +11,5 @@ export enum Def {
 
 export enum MachineKind {
   Car,
-  Turbofan,
   Radial,
 }

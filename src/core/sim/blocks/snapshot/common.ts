@@ -22,8 +22,6 @@ export enum Snap {
   AtRest,
   /** 1 while "Skip to idle" runs the physics faster than real time. */
   Skipping,
-  /** The level at the listening position in dB(A), fast response. */
-  SoundDbA,
   /** How many events there have ever been; see events.ts. */
   EventCount,
   /** A `RunPhase`. */

@@ -1,0 +1,89 @@
+import { SOUND_SPEED_M_S } from '../atmosphere';
+import { lagShare, toInt, TWO_PI } from '../math';
+import { STEP_S, STEPS_PER_TICK } from '../timing';
+import { Position } from './positions';
+import { SUBNORMAL_GUARD } from './resonator';
+import { HISTORY_STEPS, Source } from './source';
+
+/** The share of pressure that paved ground returns. */
+const GROUND_REFLECTION: f64 = 0.6;
+/** Above this mean square (−27 dBFS) the level is compressed 2:1, following it within 3 ms up and 100 ms down. */
+const KNEE_POWER: f64 = 0.002;
+const ATTACK_PER_TICK: f64 = 0.3;
+const RELEASE_PER_TICK: f64 = 0.01;
+
+class Path {
+  readonly source: Source;
+  readonly delaySteps: i32;
+  readonly gain: f64;
+
+  constructor(source: Source, lengthM: f64, strength: f64) {
+    this.source = source;
+    this.delaySteps = toInt(lengthM / (SOUND_SPEED_M_S * STEP_S) + 0.5);
+    this.gain = strength / lengthM;
+  }
+}
+
+/** One ear at one position. Each source reaches it directly, and by its image under the ground. */
+export class Ear {
+  private readonly position: Position;
+  private readonly x: f64;
+  private readonly smoothing: f64;
+  private readonly paths: Path[] = [];
+  private readonly arrivingPa: Float64Array = new Float64Array(STEPS_PER_TICK);
+  private pressurePa: f64 = 0.0;
+  private power: f64 = 0.0;
+  private gain: f64 = 1.0;
+
+  /** `side` is -1 for the left ear and 1 for the right. */
+  constructor(position: Position, side: f64) {
+    this.position = position;
+    this.x = position.x + 0.5 * side * position.earSpacingM;
+    this.smoothing = lagShare(STEP_S, 1.0 / (TWO_PI * position.cornerHz));
+  }
+
+  connect(source: Source): void {
+    const across: f64 = source.x - this.x;
+    const along: f64 = source.z - this.position.z;
+    const flat: f64 = across * across + along * along;
+    const direct: f64 = this.position.y - source.y;
+    const image: f64 = this.position.y + source.y;
+    this.paths.push(new Path(source, Math.sqrt(flat + direct * direct), 1.0));
+    this.paths.push(new Path(source, Math.sqrt(flat + image * image), GROUND_REFLECTION));
+  }
+
+  /** Adds the tick that starts at `clock` to `output`, with a weight that moves from one value to another. */
+  hear(clock: i32, output: Float64Array, fromWeight: f64, toWeight: f64): void {
+    const arrivingPa: Float64Array = this.arrivingPa;
+    for (let i: i32 = 0; i < STEPS_PER_TICK; i++) arrivingPa[i] = SUBNORMAL_GUARD;
+    for (let p: i32 = 0; p < this.paths.length; p++) {
+      const path: Path = this.paths[p];
+      const history: Float64Array = path.source.history;
+      const start: i32 = clock - path.delaySteps;
+      for (let i: i32 = 0; i < STEPS_PER_TICK; i++)
+        arrivingPa[i] += path.gain * history[(start + i) & (HISTORY_STEPS - 1)];
+    }
+    const compressed: boolean = this.position.earSpacingM > 0.0;
+    const scale: f64 = 1.0 / this.position.fullScalePa;
+    const slope: f64 = (toWeight - fromWeight) / (STEPS_PER_TICK as f64);
+    let power: f64 = 0.0;
+    for (let i: i32 = 0; i < STEPS_PER_TICK; i++) {
+      this.pressurePa += this.smoothing * (arrivingPa[i] - this.pressurePa);
+      arrivingPa[i] = this.pressurePa;
+      power += this.pressurePa * this.pressurePa;
+    }
+    const fromGain: f64 = this.gain;
+    if (compressed) this.follow((power * scale * scale) / (STEPS_PER_TICK as f64));
+    const gainSlope: f64 = (this.gain - fromGain) / (STEPS_PER_TICK as f64);
+    for (let i: i32 = 0; i < STEPS_PER_TICK; i++) {
+      const x: f64 = arrivingPa[i] * scale * (fromGain + gainSlope * (i as f64));
+      // The curve tends to 0.6, which leaves room for the interpolator's overshoot.
+      output[i] += (fromWeight + slope * (i as f64)) * (compressed ? x / Math.sqrt(1.0 + (x * x) / 0.36) : x);
+    }
+  }
+
+  private follow(power: f64): void {
+    this.power += (power > this.power ? ATTACK_PER_TICK : RELEASE_PER_TICK) * (power - this.power);
+    this.gain = 1.0 / Math.sqrt(Math.sqrt(1.0 + this.power / KNEE_POWER));
+  }
+}

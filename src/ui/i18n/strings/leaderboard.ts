@@ -1,3 +1,0 @@
-import { translations } from '../translations';
-
-export const leaderboard = translations({}, {});
