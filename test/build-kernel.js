@@ -1,5 +1,5 @@
 const { execFileSync } = require('node:child_process');
 
 module.exports = () => {
-  execFileSync(process.execPath, ['scripts/setup.mjs', 'kernel'], { stdio: 'inherit' });
+  execFileSync(process.execPath, ['scripts/setup.mjs', 'cli'], { stdio: 'inherit' });
 };

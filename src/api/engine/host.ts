@@ -1,1 +1,58 @@
-export * from './host.web';
+import EngineKernel from 'engine-kernel';
+import { setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
+import { AudioContext, AudioManager } from 'react-native-audio-api';
+
+import { Snap, SNAPSHOT_LENGTH } from '@/core/sim/blocks/snapshot/common';
+import { SAMPLE_RATE_HZ } from '@/core/sim/timing';
+
+import type { ControlWriter, EngineHost } from './types';
+
+/** Phones report no output latency, so this is an estimate. */
+const OUTPUT_LATENCY_S = 0.02;
+
+// Worklets capture these functions, never the module, which would write into the main runtime.
+const { render, setControl: setNative, addToControl: addNative } = EngineKernel;
+const snapshot = new Float64Array(SNAPSHOT_LENGTH);
+let context: AudioContext | undefined;
+
+function connect(): AudioContext {
+  const audio = new AudioContext({ sampleRate: SAMPLE_RATE_HZ });
+  const node = audio.createWorkletSourceNode((channels, frames) => {
+    'worklet';
+    render(channels[0].buffer, channels[channels.length - 1].buffer, frames);
+  });
+  node.connect(audio.destination);
+  node.start();
+  return audio;
+}
+
+export const engineHost: EngineHost = {
+  load: async (definition, controls) => EngineKernel.load(definition.buffer, controls.buffer),
+  readSnapshot() {
+    if (!EngineKernel.readSnapshot(snapshot.buffer)) snapshot[Snap.Fault] = 1;
+    return snapshot;
+  },
+  heardTimeS: () => snapshot[Snap.TimeS] - OUTPUT_LATENCY_S,
+  async resume() {
+    // expo-audio owns the audio mode, so the stream's own management must be off.
+    AudioManager.disableSessionManagement();
+    await setAudioModeAsync({ playsInSilentMode: true });
+    await setIsAudioActiveAsync(true);
+    await (context ??= connect()).resume();
+  },
+  suspend: async () => void (await context?.suspend()),
+  onInterruption(listener) {
+    AudioManager.observeAudioInterruptions(true);
+    AudioManager.addSystemEventListener('interruption', ({ type }) => listener(type === 'began'));
+  },
+};
+
+export const setControl: ControlWriter = (control, value) => {
+  'worklet';
+  setNative(control, value);
+};
+
+export const addToControl: ControlWriter = (control, amount) => {
+  'worklet';
+  addNative(control, amount);
+};

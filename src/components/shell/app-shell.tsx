@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { crashReporter } from '@/api/crash';
+import { useLowPowerMode } from '@/api/device/power';
 import { loadSettings, useSettings } from '@/api/storage/settings';
 import { frames } from '@/components/frames/use-frames';
 import { RunKeeper } from '@/components/run/run-keeper';
@@ -39,6 +40,8 @@ function useStoredState(): boolean {
 
 export function AppShell(): ReactElement {
   const [fontsLoaded, fontError] = useFonts(TEXT_FONTS);
+  const lowPower = useLowPowerMode();
+  useEffect(() => frames.configure({ lowPower }), [lowPower]);
   const isReady = useStoredState() && (fontsLoaded || fontError !== null);
   return (
     <GestureHandlerRootView style={styles.root}>

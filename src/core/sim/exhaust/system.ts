@@ -4,6 +4,7 @@ import { clamp, lerp, PI, toInt } from '../math';
 import { soundSpeedMS } from '../piston/gas';
 import { BLOCK_STEPS } from '../piston/interval';
 import { Random } from '../random';
+import { SUBNORMAL_GUARD } from '../sound/resonator';
 import { Source } from '../sound/source';
 import { STEP_S } from '../timing';
 import { ExhaustPort } from './port';
@@ -13,10 +14,13 @@ const LINE_STEPS: i32 = 512;
 const CAN_REFLECTION: f64 = -0.5;
 /** The silencer passes flow below about 1 kHz, and the straight-through core leaks a little of the rest. */
 const SILENCER_SMOOTHING: f64 = 0.25;
+/** Its resonator chamber takes up most of the pulsation below about 250 Hz. */
+const CHAMBER_SMOOTHING: f64 = 0.065;
+const CHAMBER_SHARE: f64 = 0.7;
 const CORE_LEAK: f64 = 0.08;
 const SILENCER_TRANSMISSION: f64 = 0.4;
 /** The tailpipe's turbulence as a share of its flow, and its bandwidth of about 850 Hz. */
-const TURBULENCE: f64 = 0.09;
+const TURBULENCE: f64 = 0.045;
 const TURBULENCE_SMOOTHING: f64 = 0.2;
 
 /** One collector's pipe and silencer, or one open stack. */
@@ -28,6 +32,7 @@ class Branch {
   private clock: i32 = 0;
   private flowKgS: f64 = 0.0;
   private outflowKgS: f64 = 0.0;
+  private chamberKgS: f64 = 0.0;
   private eddy: f64 = 0.0;
   private turbulence: f64 = 0.0;
   private readonly random: Random;
@@ -44,13 +49,15 @@ class Branch {
     const open: boolean = this.lengthM === 0.0;
     for (let i: i32 = 0; i < BLOCK_STEPS; i++) {
       const inflowKgS: f64 = port.leavingPa[i] / port.impedance;
-      this.flowKgS += SILENCER_SMOOTHING * (inflowKgS - this.flowKgS);
+      this.flowKgS += SILENCER_SMOOTHING * (inflowKgS + SUBNORMAL_GUARD - this.flowKgS);
       this.eddy += TURBULENCE_SMOOTHING * (this.random.signed() - this.eddy);
       this.turbulence += TURBULENCE_SMOOTHING * (this.eddy - this.turbulence);
+      this.chamberKgS += CHAMBER_SMOOTHING * (this.flowKgS - this.chamberKgS);
+      const coreKgS: f64 = lerp(this.flowKgS, inflowKgS, CORE_LEAK);
       const passedKgS: f64 = open
         ? inflowKgS
-        : SILENCER_TRANSMISSION * lerp(this.flowKgS, inflowKgS, CORE_LEAK);
-      const change: f64 = passedKgS * (1.0 + TURBULENCE * this.turbulence) - this.outflowKgS;
+        : SILENCER_TRANSMISSION * (coreKgS - CHAMBER_SHARE * this.chamberKgS);
+      const change: f64 = passedKgS + TURBULENCE * this.turbulence * coreKgS - this.outflowKgS;
       this.outflowKgS += change;
       // A monopole radiates the rate of change of its mass flow.
       this.source.samples[firstStep + i] += change / (4.0 * PI * STEP_S);

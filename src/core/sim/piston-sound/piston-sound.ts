@@ -9,9 +9,9 @@ import { SoundFeed } from './feed';
 const AIRBOX_TRANSMISSION: f64 = 0.15;
 const RING_GEAR_TEETH: f64 = 120.0;
 /** The sound at 1 m for each pascal by which the cylinders' pressure changes in a step. */
-const BLOCK_RADIATION: f64 = 8e-6;
+const BLOCK_RADIATION: f64 = 7e-6;
 /** The sound at 1 m for each metre a second of a valve's seating speed. */
-const HEAD_RADIATION: f64 = 2.0;
+const HEAD_RADIATION: f64 = 1.2;
 
 /** Radiates the intake, the starter, and the block and heads as combustion and valves strike them. */
 export class PistonSound {

@@ -6,7 +6,7 @@ import { SUBNORMAL_GUARD } from './resonator';
 import { HISTORY_STEPS, Source } from './source';
 
 /** The share of pressure that paved ground returns. */
-const GROUND_REFLECTION: f64 = 0.6;
+const GROUND_REFLECTION: f64 = 0.5;
 /** Above this mean square (−27 dBFS) the level is compressed 2:1, following it within 3 ms up and 100 ms down. */
 const KNEE_POWER: f64 = 0.002;
 const ATTACK_PER_TICK: f64 = 0.3;

@@ -29,7 +29,7 @@ export function listeningPositions(): Position[] {
     new Position(-0.4, 1.1, 0.2, HEAD_M, 0.8, 300.0),
     new Position(0.3, 1.3, -1.4, HEAD_M, 1.5, OPEN_AIR_HZ),
     new Position(1.0, 1.5, -4.5, HEAD_M, 0.5, OPEN_AIR_HZ),
-    new Position(1.3, 0.7, 2.7, HEAD_M, 0.9, OPEN_AIR_HZ),
+    new Position(1.3, 0.7, 2.7, HEAD_M, 0.5, OPEN_AIR_HZ),
     new Position(0.75, 0.3, 2.35, 0.0, 400.0, OPEN_AIR_HZ),
   ];
 }

@@ -1,0 +1,1 @@
+export { useLowPowerMode } from 'expo-battery';
