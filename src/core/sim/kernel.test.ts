@@ -63,3 +63,11 @@ test('pausing fades to silence without a click', () => {
   expect(steepest(record(run.set(Control.Paused, 1), 0.05))).toBeLessThanOrEqual(running);
   expect(peak(record(run, 0.1))).toBe(0);
 });
+
+test('the largest engine fits in 8 MB, and running it takes no more', () => {
+  const run = rig('v16');
+  const bytes = run.snapshot.buffer.byteLength;
+  run.start().set(Control.Throttle, 1).set(Control.Traces, 1).advance(30);
+  expect(bytes).toBeLessThan(8e6);
+  expect(run.snapshot.buffer.byteLength).toBe(bytes);
+});
