@@ -3,6 +3,8 @@ const UNTRANSPILED = [
   'fast-check',
   'pure-rand',
   'commander',
+  'vlq',
+  'lucide',
   'jose',
   'kysely',
   'three',

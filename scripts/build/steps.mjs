@@ -15,9 +15,20 @@ export const STEPS = {
     inputs: ['build/kernel.wasm'],
     outputs: ['modules/engine-kernel/cpp/generated/kernel.c'],
   },
-  cli: {
+  figures: {
     needs: ['kernel'],
-    inputs: ['build/kernel.wasm', 'src/core', 'src/api/cli', 'src/api/engine/node.ts'],
+    inputs: ['build/kernel.wasm', 'src/core/catalog', 'src/core/run', 'src/core/drag'],
+    outputs: ['generated/figures.json'],
+  },
+  cli: {
+    needs: ['figures'],
+    inputs: [
+      'generated/figures.json',
+      'build/kernel.wasm',
+      'src/core',
+      'src/api/cli',
+      'src/api/engine/node.ts',
+    ],
     outputs: ['dist/cli.mjs', 'dist/kernel.wasm'],
   },
 };

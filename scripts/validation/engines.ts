@@ -1,6 +1,6 @@
 import { CAR_ENGINE_IDS, type CarEngineId } from '@/core/catalog/ids';
 import { CAR_ENGINES } from '@/core/catalog/piston/engines';
-import { overrideEngine } from '@/core/catalog/piston/override';
+import { overrideEngine } from '@/core/catalog/override';
 import { ENGINE_REFERENCES, type ReferencePeak } from '@/core/catalog/piston/reference';
 import { UNFITTED_ENGINES } from '@/core/catalog/piston/unfitted';
 import {

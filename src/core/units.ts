@@ -20,6 +20,7 @@ const MILE_KM = 1.609344;
 const POUND_KG = 0.45359237;
 const POUND_FORCE_N = 4.4482216152605;
 const PSI_KPA = 6.894757293168;
+export const INCH_OF_MERCURY_KPA = 3.386389;
 
 const QUANTITIES = {
   speedKmh: { metric: unit('km/h', 1, 0), imperial: unit('mph', 1 / MILE_KM, 0) },

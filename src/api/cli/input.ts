@@ -1,9 +1,21 @@
 import type { z } from 'zod';
 
-import { ENGINES } from '@/core/catalog/engines';
-import { CAR_ENGINE_IDS } from '@/core/catalog/ids';
-import { overrideEngine } from '@/core/catalog/piston/override';
-import type { CarEngineDef } from '@/core/catalog/piston/schema';
+import { CARS } from '@/core/catalog/cars/cars';
+import { type EngineDef, ENGINES } from '@/core/catalog/engines';
+import { ENGINE_IDS, type GearboxType } from '@/core/catalog/ids';
+import { overrideEngine } from '@/core/catalog/override';
+import { between, wholeBetween } from '@/core/catalog/ranges';
+import type { ClutchModeName, DriveModeName, ListenPosition } from '@/core/choices';
+import type { RigOptions } from '@/core/run/rig';
+
+export interface MachineOptions {
+  set?: string[];
+  seed?: string;
+  gearbox?: GearboxType;
+  clutchMode?: ClutchModeName;
+  driveMode?: DriveModeName;
+  listen?: ListenPosition;
+}
 
 /** Bad input. Its message is the one line that the user sees. */
 export class InputError extends Error {}
@@ -25,12 +37,39 @@ export function check<Value>(subject: string, schema: z.ZodType<Value>, input: u
   throw new InputError([subject, ...place, message].join(': '));
 }
 
-export function chooseEngine(name: string, assignments: string[] = []): CarEngineDef {
-  const id = CAR_ENGINE_IDS.find((known) => known === name);
-  if (!id) throw new InputError(`unknown engine "${name}": choose from ${CAR_ENGINE_IDS.join(', ')}`);
+const toNumber = (text: string): number => (text.trim() === '' ? NaN : Number(text));
+
+export const numberOption = (name: string, text: string, least: number, most: number): number =>
+  check(name, between(least, most), toNumber(text));
+
+function chooseEngine(name: string, assignments: string[]): EngineDef {
+  const id = ENGINE_IDS.find((known) => known === name);
+  if (!id)
+    throw new InputError(`unknown engine ${JSON.stringify(name)}: choose from ${ENGINE_IDS.join(', ')}`);
   const changes = assignments.map((assignment) => {
     const [field, ...value] = assignment.split('=');
     return [field, about(`--set ${field} needs a JSON value`, () => JSON.parse(value.join('=')) as unknown)];
   });
   return about('--set', () => overrideEngine(ENGINES[id], Object.fromEntries(changes)));
+}
+
+export const gearboxTypesOf = (engine: EngineDef): GearboxType[] =>
+  engine.kind === 'car' ? CARS[engine.carId].gearboxes.map(({ type }) => type) : [];
+
+export function chooseMachine(
+  name: string,
+  { set = [], seed = '1', gearbox, clutchMode, driveMode, listen }: MachineOptions,
+): RigOptions {
+  const engine = chooseEngine(name, set);
+  const types = gearboxTypesOf(engine);
+  if (gearbox && !types.includes(gearbox))
+    throw new InputError(`--gearbox: ${name} has ${types.join(', ') || 'none'}, not ${gearbox}`);
+  return {
+    engine,
+    gearbox,
+    clutchMode,
+    driveMode,
+    listenPos: listen,
+    seed: check('--seed', wholeBetween(0, 2 ** 31 - 1), toNumber(seed)),
+  };
 }

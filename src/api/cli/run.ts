@@ -1,17 +1,14 @@
-import { accessSync, constants, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { accessSync, constants, existsSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
-import { stringify } from 'csv-stringify/sync';
-import wavefile from 'wavefile';
-import { z } from 'zod';
-
-import type { Rig } from '@/core/run/rig';
+import { gearboxOf, highestSlot } from '@/core/catalog/cars/cars';
+import type { RigFactory, RigOptions } from '@/core/run/rig';
 import { playScript, scriptSchema } from '@/core/run/script';
-import { Snap } from '@/core/sim/blocks/snapshot/common';
-import { PistonSnap } from '@/core/sim/blocks/snapshot/piston';
-import { SAMPLE_RATE_HZ } from '@/core/sim/timing';
+import { FRAMES_PER_TICK } from '@/core/sim/timing';
 
-import { about, check, InputError } from './input';
+import { about, check, InputError, numberOption } from './input';
+import { CsvRecorder, WavRecorder } from './recorders';
+import { COLUMN_NAMES, rowOf, stateOf } from './state';
 
 export interface RunOptions {
   script: string;
@@ -20,62 +17,50 @@ export interface RunOptions {
   wav?: string;
 }
 
-const LONGEST_S = 600;
-const FULL_SCALE = 32767;
-const COLUMNS = {
-  t: Snap.TimeS,
-  rpm: Snap.Rpm,
-  throttle: Snap.Throttle,
-  engineOn: Snap.EngineOn,
-  stalled: Snap.Stalled,
-  torqueNm: PistonSnap.TorqueNm,
-  manifoldKpa: PistonSnap.ManifoldKpa,
-  fuelKgS: Snap.FuelKgS,
-  egtC: Snap.EgtC,
-};
+const LONGEST_S = 7200;
+const LARGEST_SCRIPT_BYTES = 20e6;
 
-const stateOf = (rig: Rig): Record<string, number> =>
-  Object.fromEntries(
-    Object.entries(COLUMNS).map(([name, field]) => [name, Number(rig.read(field).toPrecision(7))]),
-  );
+function readScript(file: string): unknown {
+  if (statSync(file).size > LARGEST_SCRIPT_BYTES) throw new Error('is larger than 20 MB');
+  return JSON.parse(new TextDecoder().decode(readFileSync(file)));
+}
 
 function checkOutputs(script: string, outputs: string[]): void {
   if (new Set([script, ...outputs].map((file) => path.resolve(file))).size <= outputs.length) {
     throw new InputError('--script, --csv and --wav must be different files');
   }
   for (const file of outputs) {
-    about(file, () => accessSync(path.dirname(file), constants.W_OK));
+    about(file, () => accessSync(existsSync(file) ? file : path.dirname(file), constants.W_OK));
     if (statSync(file, { throwIfNoEntry: false })?.isDirectory())
       throw new InputError(`${file}: is a folder`);
   }
 }
 
 /** Plays a script, writes the files asked for, and returns the last state. */
-export function runScript(rig: Rig, { script: file, seconds: asked, csv, wav }: RunOptions): object {
-  const seconds = check('--seconds', z.coerce.number().min(0.01).max(LONGEST_S), asked);
-  const json = about(file, () => JSON.parse(new TextDecoder().decode(readFileSync(file))) as unknown);
-  const script = check(file, scriptSchema, json);
+export function runScript(
+  createRig: RigFactory,
+  machine: RigOptions,
+  { script: file, seconds: asked, csv, wav }: RunOptions,
+): object {
+  const { engine, gearbox } = machine;
+  const seconds = numberOption('--seconds', asked, 0.01, LONGEST_S);
+  const slots = engine.kind === 'car' ? highestSlot(gearboxOf(engine.carId, gearbox)) : 0;
+  const script = check(
+    file,
+    scriptSchema(slots),
+    about(file, () => readScript(file)),
+  );
   checkOutputs(
     file,
     [csv, wav].filter((output) => output !== undefined),
   );
 
-  const rows: object[] = [];
-  const samples = new Int16Array(wav ? (2 * Math.round(seconds * 1000) * SAMPLE_RATE_HZ) / 1000 : 0);
-  let at = 0;
-  const record = (left: Float32Array, right: Float32Array): void => {
-    for (let i = 0; i < left.length; i++) {
-      samples[at++] = Math.round(left[i] * FULL_SCALE);
-      samples[at++] = Math.round(right[i] * FULL_SCALE);
-    }
-  };
-  playScript(rig, script, seconds, wav ? record : undefined, csv ? () => rows.push(stateOf(rig)) : undefined);
-  if (csv) about(csv, () => writeFileSync(csv, stringify(rows, { header: true })));
-  if (wav) {
-    const sound = new wavefile.WaveFile();
-    sound.fromScratch(2, SAMPLE_RATE_HZ, '16', samples);
-    about(wav, () => writeFileSync(wav, sound.toBuffer()));
-  }
-  const state = stateOf(rig);
-  return { ...state, engineOn: state.engineOn === 1, stalled: state.stalled === 1 };
+  const rig = createRig(machine);
+  const table = csv === undefined ? undefined : new CsvRecorder(csv, COLUMN_NAMES);
+  const sound =
+    wav === undefined ? undefined : new WavRecorder(wav, Math.round(seconds * 1000) * FRAMES_PER_TICK);
+  playScript(rig, script, seconds, sound?.add.bind(sound), () => table?.add(rowOf(rig)));
+  table?.flush();
+  sound?.flush();
+  return stateOf(rig);
 }

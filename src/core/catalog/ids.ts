@@ -13,7 +13,7 @@ export const CAR_ENGINE_IDS = [
 ] as const;
 export type CarEngineId = (typeof CAR_ENGINE_IDS)[number];
 
-export const ENGINE_IDS = [...CAR_ENGINE_IDS, 'radial9'] as const;
+export const ENGINE_IDS = [...CAR_ENGINE_IDS, 'airliner', 'fighter', 'radial9'] as const;
 export type EngineId = (typeof ENGINE_IDS)[number];
 
 export const GEARBOX_TYPES = ['manual6', 'manual5', 'dct7', 'auto8', 'seq6'] as const;

@@ -1,5 +1,6 @@
 import type { RadialDef } from '@/core/catalog/aircraft/schema';
 import type { CarEngineDef } from '@/core/catalog/piston/schema';
+import type { Pairs } from '@/core/curves';
 import { Control } from '@/core/sim/blocks/controls';
 import { Snap } from '@/core/sim/blocks/snapshot/common';
 import { PistonSnap } from '@/core/sim/blocks/snapshot/piston';
@@ -37,6 +38,9 @@ function sweepSpeeds({ idleRpm, redlineRpm }: CarEngineDef | RadialDef): number[
     speeds.push(rpm);
   return [...speeds, redlineRpm];
 }
+
+export const torqueCurve = (points: PistonDynoPoint[]): Pairs =>
+  points.map(({ rpm, torqueNm }) => [rpm, torqueNm]);
 
 function measure(rig: Rig, rpm: number, cylinders: number): PistonDynoPoint {
   const cycleS = 120 / rpm;

@@ -20,6 +20,8 @@ export type BlockListener = (left: Float32Array, right: Float32Array) => void;
 
 const LONGEST_START_S = 120;
 
+export class WillNotStart extends Error {}
+
 /** Drives a kernel with no screen, as fast as it will go. */
 export class Rig {
   readonly engine: EngineDef;
@@ -96,7 +98,7 @@ export class Rig {
   start(): this {
     this.press(Control.StartPresses);
     if (this.advanceUntil(() => this.read(Snap.Phase) === RunPhase.Running, LONGEST_START_S) === Infinity) {
-      throw new Error(`${this.engine.id} did not start`);
+      throw new WillNotStart(`${this.engine.id} does not reach idle as it is defined`);
     }
     return this;
   }

@@ -19,7 +19,7 @@ export class Context {
   constructor(definition: Float64Array, snapshot: Float64Array) {
     this.definition = definition;
     this.snapshot = snapshot;
-    this.field = new SoundField();
+    this.field = new SoundField(definition);
   }
 
   /** A new stream of random numbers from the run's seed. Call it while building, not while running. */

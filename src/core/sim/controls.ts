@@ -40,6 +40,11 @@ export class Controls {
     return Math.max(this.now[control] - this.before[control], 0.0);
   }
 
+  /** Whether a button that switches on and off has, on balance, done so since the last tick. */
+  toggled(control: i32): boolean {
+    return this.presses(control) % 2 === 1;
+  }
+
   /** How many times a button was pressed since the last tick. */
   presses(control: i32): i32 {
     return toInt(this.rise(control));

@@ -19,7 +19,7 @@ const levelDb = (samples: number[]) =>
   10 * Math.log10(samples.reduce((sum, x) => sum + x * x, 0) / samples.length);
 const steepest = (samples: number[]) => peak(samples.slice(2).map((sample, i) => sample - samples[i]));
 
-test.each(['vtwin45', 'v8cross', 'radial9'] as const)(
+test.each(['vtwin45', 'v8cross', 'v10', 'v12', 'v16', 'airliner', 'fighter', 'radial9'] as const)(
   '%s gives the same bits in JavaScript and wasm, at any block size',
   (id) => {
     const javascript = {
@@ -33,7 +33,14 @@ test.each(['vtwin45', 'v8cross', 'radial9'] as const)(
     const [first, ...others] = [
       new Rig(javascript, { engine: ENGINES[id] }),
       ...[37, 128, 4096].map((blockFrames) => rig(id, { blockFrames })),
-    ].map((run) => record(run.press(Control.StartPresses).set(Control.Throttle, 0.5), 1.5));
+    ].map((run) => {
+      run
+        .press(Control.StartPresses)
+        .advance(0.1)
+        .press(Control.SkipPresses)
+        .advance(run.engine.kind === 'car' ? 1.5 : 3);
+      return record(run.selectGear(1).set(Control.Throttle, 1), 1);
+    });
     expect(peak(first)).toBeGreaterThan(0.01);
     for (const other of others) expect(other.findIndex((sample, i) => sample !== first[i])).toBe(-1);
   },
@@ -56,6 +63,16 @@ test.each(CAR_ENGINE_IDS)('%s never clips at the limiter or on lifting off, at a
     expect(peak(record(run.set(Control.Throttle, 0), 1.5))).toBeLessThan(0.99);
   }
 });
+
+test.each(['airliner', 'fighter', 'radial9'] as const)(
+  '%s never clips from idle to full power, at any position',
+  (id) => {
+    for (const listenPos of LISTEN_POSITIONS) {
+      const run = rig(id, { listenPos }).start().set(Control.Throttle, 1).set(Control.Afterburner, 1);
+      expect(peak(record(run, 9))).toBeLessThan(0.74);
+    }
+  },
+);
 
 test('pausing fades to silence without a click', () => {
   const run = rig('v8cross').start().advance(3);

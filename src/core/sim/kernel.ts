@@ -7,6 +7,7 @@ import { Machine } from './machine';
 import { approach, smoothstep, toInt } from './math';
 import { Radial } from './radial/radial';
 import { FRAMES_PER_TICK, MAX_BLOCK_FRAMES, TICK_S } from './timing';
+import { Turbofan } from './turbofan/turbofan';
 
 /** Loading, pausing and skipping all fade over 20 ms, so that nothing clicks. */
 const FADE_PER_FRAME: f64 = 1.0 / 960.0;
@@ -16,6 +17,7 @@ const SKIP_TICKS: i32 = 16;
 function buildMachine(context: Context): Machine {
   const kind: i32 = toInt(context.definition[Def.Kind]);
   if (kind === MachineKind.Radial) return new Radial(context);
+  if (kind === MachineKind.Turbofan) return new Turbofan(context);
   return new Car(context);
 }
 
@@ -75,7 +77,8 @@ export class Kernel {
       this.silence();
     } else {
       this.tick();
-      field.mix(this.context.controls.choice(Control.Listen, Listen.Mic));
+      const controls = this.context.controls;
+      field.mix(controls.choice(Control.Listen, Listen.Mic), controls.isOn(Control.Meter));
       this.applyFade(paused || this.skipping ? 0.0 : 1.0);
       // Every state reaches the sound within a few ticks, and only a non-finite one fails this.
       const last: i32 = FRAMES_PER_TICK - 1;
@@ -125,6 +128,7 @@ export class Kernel {
     snapshot[Snap.Fault] = this.faulted ? 1.0 : 0.0;
     snapshot[Snap.TimeS] = context.timeS;
     snapshot[Snap.AtRest] = this.machine.isAtRest() && context.field.isSilent() ? 1.0 : 0.0;
+    snapshot[Snap.SoundDbA] = context.controls.isOn(Control.Meter) ? context.field.meter.decibels() : 0.0;
     snapshot[Snap.Skipping] = this.skipping ? 1.0 : 0.0;
   }
 }

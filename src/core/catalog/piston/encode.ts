@@ -104,6 +104,9 @@ function pipeFields(engine: PistonDef): Fields {
     [PistonField.CollectorM2]: primaryM2 * Math.max(engine.collectorAreaShare * joined, 1),
     [PistonField.CollectorM]: pipeM(engine, engine.collectorStrokes),
     [PistonField.SilencerM2]: silencerM2(engine),
+    [PistonField.Crossover]: engine.collectors.length === 2 ? engine.crossover : 0,
+    [PistonField.SilencerLeak]: engine.silencerLeak,
+    [PistonField.TailpipeM]: pipeM(engine, engine.tailpipeStrokes),
   };
 }
 

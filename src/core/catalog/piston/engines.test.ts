@@ -5,7 +5,7 @@ import { pistonDyno } from '@/core/run/piston-dyno';
 
 import { CAR_ENGINE_IDS } from '../ids';
 import { CAR_ENGINES } from './engines';
-import { overrideEngine } from './override';
+import { overrideEngine } from '../override';
 import { ENGINE_REFERENCES } from './reference';
 import { carEngineSchema } from './schema';
 import { UNFITTED_ENGINES } from './unfitted';

@@ -3,16 +3,10 @@ import { z } from 'zod';
 import { MAX_CYLINDERS } from '@/core/sim/blocks/snapshot/piston';
 
 import { identityShape } from '../identity';
+import { CAR_ENGINE_IDS, GEARBOX_TYPES } from '../ids';
+import { between, wholeBetween } from '../ranges';
 import { findInconsistency } from './consistency';
 
-const between = (least: number, most: number): z.ZodNumber => {
-  const error = `must be a number from ${least} to ${most}`;
-  return z.number({ error }).min(least, { error }).max(most, { error });
-};
-const wholeBetween = (least: number, most: number): z.ZodInt => {
-  const error = `must be a whole number from ${least} to ${most}`;
-  return z.int({ error }).min(least, { error }).max(most, { error });
-};
 const cylinderNumbers = z.array(wholeBetween(1, MAX_CYLINDERS)).min(1).max(MAX_CYLINDERS);
 
 /**
@@ -102,6 +96,11 @@ export const pistonShape = {
   collectorStrokes: between(2, 16),
   /** What the catalyst and silencer hold back at the redline, with the cylinders filling completely. */
   backPressureKpa: between(0, 60),
+  /** The share of each side's pulses that a balance pipe passes to the other; 0.5 mixes them fully. */
+  crossover: between(0, 0.5),
+  /** The silencer's straight-through core, and the tailpipe behind it. */
+  silencerLeak: between(0.02, 0.4),
+  tailpipeStrokes: between(2, 16),
 
   /** The whole burn at 4,000 rpm, in a fresh charge and an 86 mm bore. */
   burnDeg: between(35, 80),
@@ -121,9 +120,14 @@ export const pistonShape = {
   substeps: z.literal([1, 2, 4]),
 };
 
-const carEngineFields = z.strictObject({ ...pistonShape, kind: z.literal('car') });
+const carEngineFields = z.strictObject({
+  ...pistonShape,
+  kind: z.literal('car'),
+  carId: z.enum(CAR_ENGINE_IDS),
+  defaultGearboxId: z.enum(GEARBOX_TYPES),
+});
 export type CarEngineDef = z.infer<typeof carEngineFields>;
-export type PistonDef = Omit<CarEngineDef, 'kind'>;
+export type PistonDef = z.infer<z.ZodObject<typeof pistonShape>>;
 
 /** Refuses fields that are each in range but contradict one another. Pass it to `superRefine`. */
 export function checkPiston(engine: PistonDef, context: z.RefinementCtx): void {

@@ -38,6 +38,8 @@ export enum Control {
   Magnetos,
   /** 1 asks for the Focus traces in the snapshot. */
   Traces,
+  /** 1 asks for the measurement microphone's level. */
+  Meter,
   /** The running total of seconds for which the audio stream was suspended, for cooling. */
   SleptS,
   /** The `DragEvent` to run; `None` off the strip. */

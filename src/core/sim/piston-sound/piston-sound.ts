@@ -1,6 +1,7 @@
 import { Context } from '../context';
 import { PI, sin, TWO_PI, wrap } from '../math';
 import { BLOCK_STEPS } from '../piston/interval';
+import { Random } from '../random';
 import { Resonator } from '../sound/resonator';
 import { Source } from '../sound/source';
 import { STEP_S } from '../timing';
@@ -23,8 +24,12 @@ export class PistonSound {
   private readonly block: Resonator = new Resonator(900.0, 3.0);
   private readonly heads: Resonator = new Resonator(3100.0, 4.0);
 
+  private readonly starterBody: Resonator = new Resonator(1500.0, 2.0);
+  private readonly random: Random;
+
   constructor(context: Context) {
-    this.source = context.field.addSource(0.0, 0.7, -1.3);
+    this.random = context.newRandom();
+    this.source = context.field.addSource(0.0, 0.7, -1.3, -0.2);
   }
 
   /** Radiates the feed's block from `firstStep` of this tick. */
@@ -40,7 +45,11 @@ export class PistonSound {
         this.block.ring(BLOCK_RADIATION * risePa) + this.heads.ring(HEAD_RADIATION * feed.seatingMS[i]);
       if (feed.starterCurrent > 0.0) {
         this.meshRad = wrap(this.meshRad + RING_GEAR_TEETH * feed.crankRadS * STEP_S, TWO_PI);
-        samplePa += feed.starterCurrent * sin(this.meshRad);
+        // The pinion's teeth slap as well as hum, and the brushes hiss in time with them.
+        const mesh: f64 = sin(this.meshRad);
+        const slap: f64 = mesh * mesh * mesh * mesh * (1.0 + mesh);
+        const rattlePa: f64 = this.starterBody.ring(slap * (1.0 + 2.5 * this.random.signed()));
+        samplePa += feed.starterCurrent * (0.45 * mesh + 0.3 * (slap - 0.375) + 0.8 * rattlePa);
       }
       this.source.samples[firstStep + i] += samplePa;
     }

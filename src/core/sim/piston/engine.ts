@@ -100,6 +100,10 @@ export class PistonEngine {
     return this.control.limiting;
   }
 
+  manifoldPa(): f64 {
+    return this.path.around.intake.meanPa;
+  }
+
   /** True from `start` until it is stopped, stalls or fails to catch. */
   isOn(): boolean {
     return this.sequence.isOn();

@@ -12,6 +12,7 @@ const FIGURE_OF_MERIT: f64 = 0.6;
 /** A constant-speed propeller on a static stand, with its governor. */
 export class Propeller extends Load {
   diameterM: f64 = 0.0;
+  blades: f64 = 2.0;
   bladeDeg: f64 = FINE_STOP_DEG;
   governedRpm: f64 = 0.0;
   thrustN: f64 = 0.0;
@@ -27,7 +28,7 @@ export class Propeller extends Load {
     this.bladeDeg = clamp(this.bladeDeg + rate * TICK_S, FINE_STOP_DEG, COARSE_STOP_DEG);
 
     // P = Cp ρ n³ D⁵, with Cp fitted to a static propeller; thrust is from momentum theory.
-    const powerCoefficient: f64 = 0.012 + 0.03 * pow(this.bladeDeg / FINE_STOP_DEG, 1.6);
+    const powerCoefficient: f64 = this.blades * (0.006 + 0.0145 * pow(this.bladeDeg / FINE_STOP_DEG, 1.6));
     this.nmPerRadS2 = (powerCoefficient * AIR_KG_M3 * pow(this.diameterM, 5.0)) / pow(2.0 * Math.PI, 3.0);
     const idealW: f64 = FIGURE_OF_MERIT * this.nmPerRadS2 * Math.abs(speedRadS) * speedRadS * speedRadS;
     const discKgM: f64 = 0.5 * Math.PI * AIR_KG_M3 * this.diameterM * this.diameterM;

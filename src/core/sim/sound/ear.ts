@@ -1,5 +1,5 @@
 import { SOUND_SPEED_M_S } from '../atmosphere';
-import { lagShare, toInt, TWO_PI } from '../math';
+import { clamp, lagShare, toInt, TWO_PI } from '../math';
 import { STEP_S, STEPS_PER_TICK } from '../timing';
 import { Position } from './positions';
 import { SUBNORMAL_GUARD } from './resonator';
@@ -48,12 +48,14 @@ export class Ear {
     const flat: f64 = across * across + along * along;
     const direct: f64 = this.position.y - source.y;
     const image: f64 = this.position.y + source.y;
-    this.paths.push(new Path(source, Math.sqrt(flat + direct * direct), 1.0));
-    this.paths.push(new Path(source, Math.sqrt(flat + image * image), GROUND_REFLECTION));
+    const directM: f64 = Math.sqrt(flat + direct * direct);
+    const facing: f64 = 1.0 + (source.rearwards * along) / directM;
+    this.paths.push(new Path(source, directM, facing));
+    this.paths.push(new Path(source, Math.sqrt(flat + image * image), facing * GROUND_REFLECTION));
   }
 
-  /** Adds the tick that starts at `clock` to `output`, with a weight that moves from one value to another. */
-  hear(clock: i32, output: Float64Array, fromWeight: f64, toWeight: f64): void {
+  /** The pressure that reaches this ear in the tick that starts at `clock`. */
+  gather(clock: i32): Float64Array {
     const arrivingPa: Float64Array = this.arrivingPa;
     for (let i: i32 = 0; i < STEPS_PER_TICK; i++) arrivingPa[i] = SUBNORMAL_GUARD;
     for (let p: i32 = 0; p < this.paths.length; p++) {
@@ -63,6 +65,12 @@ export class Ear {
       for (let i: i32 = 0; i < STEPS_PER_TICK; i++)
         arrivingPa[i] += path.gain * history[(start + i) & (HISTORY_STEPS - 1)];
     }
+    return arrivingPa;
+  }
+
+  /** Adds the tick that starts at `clock` to `output`, with a weight that moves from one value to another. */
+  hear(clock: i32, output: Float64Array, fromWeight: f64, toWeight: f64): void {
+    const arrivingPa: Float64Array = this.gather(clock);
     const compressed: boolean = this.position.earSpacingM > 0.0;
     const scale: f64 = 1.0 / this.position.fullScalePa;
     const slope: f64 = (toWeight - fromWeight) / (STEPS_PER_TICK as f64);
@@ -78,7 +86,8 @@ export class Ear {
     for (let i: i32 = 0; i < STEPS_PER_TICK; i++) {
       const x: f64 = arrivingPa[i] * scale * (fromGain + gainSlope * (i as f64));
       // The curve tends to 0.6, which leaves room for the interpolator's overshoot.
-      output[i] += (fromWeight + slope * (i as f64)) * (compressed ? x / Math.sqrt(1.0 + (x * x) / 0.36) : x);
+      const heard: f64 = compressed ? x / Math.sqrt(1.0 + (x * x) / 0.36) : clamp(x, -0.75, 0.75);
+      output[i] += (fromWeight + slope * (i as f64)) * heard;
     }
   }
 

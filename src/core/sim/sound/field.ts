@@ -1,7 +1,9 @@
+import { Listen } from '../blocks/controls';
 import { approach } from '../math';
 import { FRAMES_PER_TICK, STEPS_PER_TICK } from '../timing';
 import { Ear } from './ear';
 import { Interpolator } from './interpolator';
+import { LevelMeter } from './level-meter';
 import { listeningPositions, Position } from './positions';
 import { HISTORY_STEPS, Source } from './source';
 
@@ -13,6 +15,7 @@ const SILENCE: f64 = 1e-4;
 export class SoundField {
   readonly left: Float64Array = new Float64Array(FRAMES_PER_TICK);
   readonly right: Float64Array = new Float64Array(FRAMES_PER_TICK);
+  readonly meter: LevelMeter = new LevelMeter();
   private readonly sources: Source[] = [];
   /** The left and then the right ear of each position. */
   private readonly ears: Ear[] = [];
@@ -21,8 +24,8 @@ export class SoundField {
   private readonly rightChannel: Interpolator = new Interpolator();
   private clock: i32 = 0;
 
-  constructor() {
-    const positions: Position[] = listeningPositions();
+  constructor(definition: Float64Array) {
+    const positions: Position[] = listeningPositions(definition);
     this.weights = new Float64Array(positions.length);
     for (let i: i32 = 0; i < positions.length; i++) {
       this.ears.push(new Ear(positions[i], -1.0));
@@ -31,17 +34,18 @@ export class SoundField {
   }
 
   /** Call it while building the machine. */
-  addSource(x: f64, y: f64, z: f64): Source {
-    const source = new Source(x, y, z);
+  addSource(x: f64, y: f64, z: f64, rearwards: f64): Source {
+    const source = new Source(x, y, z, rearwards);
     this.sources.push(source);
     for (let i: i32 = 0; i < this.ears.length; i++) this.ears[i].connect(source);
     return source;
   }
 
   /** Turns this tick's sources into `left` and `right`, as heard at a `Listen` position. */
-  mix(position: i32): void {
+  mix(position: i32, metering: boolean): void {
     const clock: i32 = this.clock;
     this.discard();
+    if (metering) this.meter.listen(this.ears[2 * Listen.Mic].gather(clock));
     for (let i: i32 = 0; i < this.weights.length; i++) {
       const before: f64 = this.weights[i];
       const after: f64 = approach(before, i === position ? 1.0 : 0.0, FADE_PER_TICK);

@@ -13,7 +13,11 @@ export class Source {
   readonly y: f64;
   readonly z: f64;
 
-  constructor(x: f64, y: f64, z: f64) {
+  /** It is this much stronger straight behind, and as much weaker straight ahead. */
+  readonly rearwards: f64;
+
+  constructor(x: f64, y: f64, z: f64, rearwards: f64) {
+    this.rearwards = rearwards;
     this.x = x;
     this.y = y;
     this.z = z;

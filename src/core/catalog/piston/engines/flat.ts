@@ -50,6 +50,9 @@ export const flat4: CarEngineDef = {
   collectorAreaShare: 0.82,
   collectorStrokes: 5.6,
   backPressureKpa: 31,
+  crossover: 0.25,
+  silencerLeak: 0.08,
+  tailpipeStrokes: 7,
   burnDeg: 50,
   overrunFuelS: 0.4,
 };

@@ -44,6 +44,8 @@ export const inline3: CarEngineDef = {
   collectorAreaShare: 0.42,
   collectorStrokes: 6.8,
   backPressureKpa: 41,
+  silencerLeak: 0.08,
+  tailpipeStrokes: 5,
   burnDeg: 52,
   overrunFuelS: 0.1,
 };
@@ -91,6 +93,8 @@ export const inline4: CarEngineDef = {
   collectorAreaShare: 0.45,
   collectorStrokes: 9.3,
   backPressureKpa: 26,
+  silencerLeak: 0.1,
+  tailpipeStrokes: 6,
   burnDeg: 49,
   overrunFuelS: 0.8,
 };
@@ -138,6 +142,8 @@ export const inline5: CarEngineDef = {
   collectorAreaShare: 0.57,
   collectorStrokes: 6.1,
   backPressureKpa: 35,
+  silencerLeak: 0.14,
+  tailpipeStrokes: 8,
   burnDeg: 50,
   overrunFuelS: 0.4,
 };
@@ -190,6 +196,9 @@ export const inline6: CarEngineDef = {
   collectorAreaShare: 0.76,
   collectorStrokes: 2.9,
   backPressureKpa: 22,
+  crossover: 0.2,
+  silencerLeak: 0.1,
+  tailpipeStrokes: 4,
   burnDeg: 49,
   overrunFuelS: 0.7,
 };

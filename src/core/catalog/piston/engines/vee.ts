@@ -45,6 +45,8 @@ export const vtwin45: CarEngineDef = {
   primaryStrokes: 7.6,
   collectorStrokes: 3.9,
   backPressureKpa: 33,
+  silencerLeak: 0.14,
+  tailpipeStrokes: 5,
   burnDeg: 60,
   overrunFuelS: 1.2,
 };
@@ -96,6 +98,9 @@ export const v8cross: CarEngineDef = {
   collectorAreaShare: 0.55,
   collectorStrokes: 5.3,
   backPressureKpa: 32,
+  crossover: 0.15,
+  silencerLeak: 0.08,
+  tailpipeStrokes: 9,
   burnDeg: 52,
   overrunFuelS: 0.9,
 };
@@ -153,6 +158,9 @@ export const v8flat: CarEngineDef = {
   collectorAreaShare: 0.72,
   collectorStrokes: 4.4,
   backPressureKpa: 16,
+  crossover: 0.1,
+  silencerLeak: 0.1,
+  tailpipeStrokes: 4,
   burnDeg: 46,
   overrunFuelS: 1.2,
 };
@@ -211,6 +219,9 @@ export const v10: CarEngineDef = {
   collectorAreaShare: 0.48,
   collectorStrokes: 7.6,
   backPressureKpa: 29,
+  crossover: 0.1,
+  silencerLeak: 0.12,
+  tailpipeStrokes: 5,
   burnDeg: 50,
   limiterCuts: 'spark',
   overrunFuelS: 0.7,
@@ -268,6 +279,9 @@ export const v12: CarEngineDef = {
   collectorAreaShare: 0.67,
   collectorStrokes: 3.6,
   backPressureKpa: 26,
+  crossover: 0.1,
+  silencerLeak: 0.1,
+  tailpipeStrokes: 7,
   burnDeg: 51,
   overrunFuelS: 1.4,
 };
@@ -319,6 +333,9 @@ export const v16: CarEngineDef = {
   collectorAreaShare: 0.54,
   collectorStrokes: 9.5,
   backPressureKpa: 32,
+  crossover: 0.15,
+  silencerLeak: 0.05,
+  tailpipeStrokes: 9,
   burnDeg: 54,
   overrunFuelS: 0.6,
 };

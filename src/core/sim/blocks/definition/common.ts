@@ -1,6 +1,6 @@
 /**
  * The definition block is doubles. Each file in this folder lays out one section of it: common from 0,
- * piston 16, sound 768, car 1024, turbofan 1280 and radial 1792.
+ * piston 16, car 1024, turbofan 1280 and radial 1792.
  */
 export const DEFINITION_LENGTH: i32 = 2048;
 
@@ -12,4 +12,5 @@ export enum Def {
 export enum MachineKind {
   Car,
   Radial,
+  Turbofan,
 }

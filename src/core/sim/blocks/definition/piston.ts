@@ -52,6 +52,9 @@ export enum PistonField {
   CollectorM,
   /** The effective area of the catalyst and silencer behind each collector. */
   SilencerM2,
+  Crossover,
+  SilencerLeak,
+  TailpipeM,
 
   BurnDeg,
   SparkPlugs,

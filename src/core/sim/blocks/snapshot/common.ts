@@ -44,6 +44,8 @@ export enum Snap {
   OilC,
   /** The shake at the engine's mounts: about 0 when stopped and 1 at its roughest in normal use. */
   Vibration,
+  /** At the measurement microphone, while `Control.Meter` is on. */
+  SoundDbA,
 }
 
 export enum RunPhase {
@@ -61,7 +63,6 @@ export enum StartFailure {
   None,
   MixtureCutOff,
   MagnetosOff,
-  ThrottleOpen,
-  HotStart,
+
   NoLight,
 }

@@ -19,4 +19,7 @@ export enum DriveSnap {
   Grinds,
   /** 1 while a paddle holds the automatic in manual. */
   ManualHold,
+  /** All the heat that the clutches have made, and the energy of the moving car. */
+  ClutchHeatJ,
+  KineticJ,
 }

@@ -51,6 +51,12 @@ export enum PassAbort {
   Paused,
 }
 
+export const SIXTY_FT_M: f64 = 18.288;
+export const THREE_THIRTY_FT_M: f64 = 100.584;
+export const EIGHTH_M: f64 = 201.168;
+export const THOUSAND_FT_M: f64 = 304.8;
+export const QUARTER_M: f64 = 402.34;
+
 /** The times to 20, 40, 60 and 80 km/h. */
 export const SPEED_SPLITS: i32 = 544;
 export const SPEED_SPLIT_COUNT: i32 = 4;
@@ -71,7 +77,7 @@ export enum ShiftField {
 /** Sample i, taken i / TRACE_HZ after the first movement, starts at PASS_TRACE_SECTION + i * TRACE_STRIDE. */
 export const TRACE_HZ: i32 = 20;
 export const TRACE_STRIDE: i32 = 3;
-/** A pass is abandoned after 60 s. */
+export const LONGEST_PASS_S: f64 = 60.0;
 export const MAX_TRACE_SAMPLES: i32 = 1202;
 
 export enum TraceField {

@@ -1,14 +1,14 @@
 import { z } from 'zod';
 
-import { radialSchema } from '../aircraft/schema';
-import type { EngineDef } from '../engines';
-import { manifoldOf } from './consistency';
-import { carEngineSchema, type PistonDef, pistonShape } from './schema';
+import { radialSchema, turbofanSchema } from './aircraft/schema';
+import type { EngineDef } from './engines';
+import { manifoldOf } from './piston/consistency';
+import { carEngineSchema, type PistonDef, pistonShape } from './piston/schema';
 
 type Changes = Partial<PistonDef>;
 
 const SCHEMAS = { car: carEngineSchema, radial: radialSchema };
-const FIXED_FIELDS = ['id', 'kind'];
+const FIXED_FIELDS = ['id', 'kind', 'carId', 'defaultGearboxId'];
 const pistonChanges = z.object(pistonShape).partial();
 
 /** A field that cannot take the value given. The message is one line, and begins with the field's name. */
@@ -77,6 +77,7 @@ export function overrideEngine<Engine extends EngineDef>(
     if (!Object.hasOwn(engine, field)) throw new OverrideError(`${field}: ${engine.id} has no such field`);
     if (FIXED_FIELDS.includes(field)) throw new OverrideError(`${field}: cannot be changed`);
   }
+  if (engine.kind === 'turbofan') return parse(turbofanSchema, { ...engine, ...changes }) as Engine;
   const derived = derive(engine, parse(pistonChanges, changes));
   return parse<EngineDef>(SCHEMAS[engine.kind], { ...derived, ...changes }) as Engine;
 }

@@ -2,7 +2,7 @@ import { rig } from '@test/rig';
 
 import { Snap } from '@/core/sim/blocks/snapshot/common';
 
-import { ENGINES } from '../engines';
+import { ENGINES } from './engines';
 import { overrideEngine, OverrideError } from './override';
 
 const { inline4, v8cross, vtwin45 } = ENGINES;
