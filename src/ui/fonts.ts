@@ -6,10 +6,10 @@ import segments from '../../assets/fonts/DSEG7Classic-BoldItalic.ttf';
 import regular from '../../assets/fonts/Pretendard-Regular.otf';
 import bold from '../../assets/fonts/Pretendard-SemiBold.otf';
 
-/** The bundled faces. Only `regular` and `bold` have Korean. */
-export const FONT_FILES = { regular, bold, cockpit, cockpitBold, mono, monoBold, segments };
+/** The faces that Skia draws with. Only `bold` has Korean. */
+export const FONT_FILES = { bold, cockpit, cockpitBold, mono, monoBold, segments };
 
 export type FontName = keyof typeof FONT_FILES;
 
-/** The faces that text views use, by family name. Skia loads its own from `FONT_FILES`. */
+/** The faces that text views use, by family name. */
 export const TEXT_FONTS = { Pretendard: regular, PretendardSemiBold: bold, DSEG7: segments };

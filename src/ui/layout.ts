@@ -34,3 +34,15 @@ export function useSize(): [Size | null, (event: LayoutChangeEvent) => void] {
   }, []);
   return [size, onLayout];
 }
+
+export interface Box extends Size {
+  left: number;
+  top: number;
+}
+
+export const box = (left: number, top: number, width: number, height: number): Box => ({
+  left: Math.round(left),
+  top: Math.round(top),
+  width: Math.round(width),
+  height: Math.round(height),
+});

@@ -11,7 +11,7 @@ export interface SegmentedProps<Value extends string> {
   options: readonly Value[];
   value: Value;
   nameOf(option: Value): string;
-  onChange(option: Value): void;
+  onChange(option: NoInfer<Value>): void;
 }
 
 /** A choice of one among a few, all in view. */

@@ -1,7 +1,4 @@
-/** Where caught failures and breadcrumbs go. Nothing passed to it may identify a person. */
-export interface CrashReporter {
-  recordError(error: unknown): void;
-  log(breadcrumb: string): void;
-}
+import type { CrashReporter } from './types';
 
+/** Browsers and tests report nothing. index.native.ts has the phones' reporter. */
 export const crashReporter: CrashReporter = { recordError() {}, log() {} };

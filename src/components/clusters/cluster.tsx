@@ -1,71 +1,74 @@
-import type { ReactElement } from 'react';
+import { LinearGradient } from 'expo-linear-gradient';
+import { type ReactElement, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useSettings } from '@/api/storage/settings';
-import { Readout } from '@/components/frames/readout';
-import type { CarEngineDef } from '@/core/catalog/piston/schema';
-import { Snap } from '@/core/sim/blocks/snapshot/common';
-import { PistonSnap } from '@/core/sim/blocks/snapshot/piston';
-import { formatQuantity } from '@/core/units';
-import { useSize } from '@/ui/layout';
-import { Text } from '@/ui/text';
-import { space } from '@/ui/tokens';
+import type { Design, Part, Placement } from '@/components/cockpits/design';
+import { Panel } from '@/components/cockpits/panel';
+import { useInstruments } from '@/components/cockpits/use-instruments';
+import { useNight } from '@/components/settings/use-night';
+import type { GearboxType } from '@/core/catalog/ids';
+import { CarInstruments } from '@/core/instruments/car';
+import type { Settings } from '@/core/settings/settings';
+import { unitSymbol } from '@/core/units';
+import type { Size } from '@/ui/layout';
 
-import { Tachometer } from './tachometer';
+import { type ClusterContext, speedometer, tachometer, tripDisplay } from './analog';
+import { raceDash, tft } from './digital';
 
-const SIDES = [
-  [
-    ['torque', 'torqueNm', PistonSnap.TorqueNm],
-    ['power', 'powerKw', PistonSnap.PowerKw],
+const SPACE = { width: 400, height: 180 };
+
+const CLUSTERS: Record<Settings['clusterId'], (context: ClusterContext) => Placement[]> = {
+  analog: (context) => [
+    [tachometer(context, true), 108, 90, 0.88],
+    [speedometer(context, true), 292, 90, 0.88],
   ],
-  [
-    ['manifold', 'pressureKpa', PistonSnap.ManifoldKpa],
-    ['fuel', 'flowKgS', Snap.FuelKgS],
+  'analog-display': (context) => [
+    [tripDisplay(context), 200, 90],
+    [tachometer(context, false), 82, 90, 0.8],
+    [speedometer(context, false), 318, 90, 0.8],
   ],
-] as const;
+  race: (context) => [[raceDash(context), 200, 90]],
+  tft: (context) => [[tft(context), 200, 90]],
+};
 
-/** The tachometer, between two columns of readings. */
-export function Cluster({ engine }: { engine: CarEngineDef }): ReactElement {
+export function Cluster({
+  redlineRpm,
+  gearbox,
+  size,
+}: {
+  redlineRpm: number;
+  gearbox: GearboxType;
+  size: Size;
+}): ReactElement {
   const { t } = useTranslation();
   const units = useSettings((settings) => settings.units);
-  const [area, onLayout] = useSize();
-  const [left, right] = SIDES.map((readings, side) => (
-    <View key={side} style={styles.column}>
-      {readings.map(([name, quantity, field]) => (
-        <View key={name}>
-          <Text variant="overline" tone="dim" style={styles.centred}>
-            {t(`stage.${name}`)}
-          </Text>
-          <Readout
-            variant="label"
-            style={styles.centred}
-            read={({ snapshot }) => formatQuantity(quantity, snapshot[field], units)}
-          />
-        </View>
-      ))}
-    </View>
-  ));
+  const clusterId = useSettings((settings) => settings.clusterId);
+  const night = useNight();
+  const car = useInstruments(
+    useCallback(() => new CarInstruments(units, gearbox === 'auto8'), [units, gearbox]),
+  );
+  const design = useMemo((): Design => {
+    const { rpm, speed } = car.gauges;
+    const whole: Part = {
+      ...SPACE,
+      spoken: () =>
+        t('stage.cluster', {
+          rpm: rpm.digits,
+          speed: `${speed.digits} ${unitSymbol('speedKmh', car.units)}`,
+          gear: car.gear,
+        }),
+    };
+    return {
+      signature: () => car.signature(),
+      arrangements: [
+        { ...SPACE, parts: [...CLUSTERS[clusterId]({ car, redlineRpm, night }), [whole, 200, 90]] },
+      ],
+    };
+  }, [car, clusterId, redlineRpm, night, t]);
   return (
-    <View style={styles.cluster} onLayout={onLayout}>
-      {left}
-      <View accessible role="img" aria-label={t('stage.tachometer')}>
-        {area && <Tachometer redlineRpm={engine.redlineRpm} size={area.height - space.s} />}
-        <Readout
-          testID="rpm"
-          variant="label"
-          style={styles.digits}
-          read={({ snapshot }) => `${10 * Math.round(snapshot[Snap.Rpm] / 10)} rpm`}
-        />
-      </View>
-      {right}
-    </View>
+    <LinearGradient colors={['#0B0D1000', night ? '#FF6A1A14' : '#9DB8D014', '#0B0D1000']}>
+      <Panel design={design} size={size} />
+    </LinearGradient>
   );
 }
-
-const styles = StyleSheet.create({
-  cluster: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
-  column: { flex: 1, maxWidth: 160, gap: space.l },
-  centred: { textAlign: 'center' },
-  digits: { position: 'absolute', left: 0, right: 0, bottom: '9%', textAlign: 'center' },
-});

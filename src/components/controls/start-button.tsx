@@ -6,36 +6,38 @@ import { liveRun } from '@/api/engine';
 import { useReading } from '@/components/run/use-run';
 import { Control } from '@/core/sim/blocks/controls';
 import { Snap } from '@/core/sim/blocks/snapshot/common';
-import { Tap } from '@/ui/button';
+import type { Box } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { color, radius } from '@/ui/tokens';
 
-import { useKey } from './use-key';
+import { PushButton } from './push-button';
 
-const press = (): void => liveRun.press(Control.StartPresses);
-
-export function StartButton(): ReactElement {
+export function StartButton({ box }: { box: Box }): ReactElement {
   const { t } = useTranslation();
   const isOn = useReading((snapshot) => snapshot[Snap.EngineOn] === 1);
-  useKey('KeyS', (down) => down && press());
+  const label = t(isOn ? 'stage.stop' : 'stage.start');
   return (
-    <Tap testID="start" onPress={press} style={[styles.button, isOn && styles.on]}>
-      <Text variant="strong" tone={isOn ? 'accent' : 'onAccent'}>
-        {t(isOn ? 'stage.stop' : 'stage.start')}
+    <PushButton
+      name="start"
+      label={label}
+      code="KeyS"
+      onPress={() => liveRun.press(Control.StartPresses)}
+      style={[box, styles.button, isOn && styles.on]}
+    >
+      <Text variant="strong" tone={isOn ? 'accent' : 'onAccent'} maxFontSizeMultiplier={1}>
+        {label}
       </Text>
-    </Tap>
+    </PushButton>
   );
 }
 
 const styles = StyleSheet.create({
   button: {
-    width: 96,
-    height: 96,
-    alignItems: 'center',
     borderRadius: radius.round,
     backgroundColor: color.accent,
     borderWidth: 3,
     borderColor: color.accent,
+    boxShadow: '0 0 0 3px #0B0D10, 0 0 0 5px #59616C',
   },
   on: { backgroundColor: color.panel },
 });

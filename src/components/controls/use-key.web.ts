@@ -8,16 +8,19 @@ export function useKey(code: string, onChange: (down: boolean) => void): void {
   useEffect(() => {
     if (!isFocused) return;
     const listening = new AbortController();
+    let held = false;
+    const hold = (down: boolean): void => {
+      if (down !== held) change((held = down));
+    };
     const follow = (event: KeyboardEvent): void => {
-      if (event.code !== code || event.repeat) return;
-      change(event.type === 'keydown' && !event.ctrlKey && !event.metaKey);
+      if (event.code === code) hold(event.type === 'keydown' && !event.ctrlKey && !event.metaKey);
     };
     window.addEventListener('keydown', follow, listening);
     window.addEventListener('keyup', follow, listening);
-    window.addEventListener('blur', () => change(false), listening);
+    window.addEventListener('blur', () => hold(false), listening);
     return () => {
       listening.abort();
-      change(false);
+      hold(false);
     };
   }, [code, isFocused]);
 }

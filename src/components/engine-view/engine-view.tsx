@@ -1,74 +1,50 @@
 import { useThree } from '@react-three/fiber';
-import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import {
+  GestureDetector,
+  usePanGesture,
+  usePinchGesture,
+  useSimultaneousGestures,
+} from 'react-native-gesture-handler';
 
+import { useLooks } from '@/api/storage/looks';
 import { SceneCanvas, useSceneFrames } from '@/components/frames/scene-canvas';
+import type { Frame } from '@/components/frames/scheduler';
 import { frames } from '@/components/frames/use-frames';
-import type { CarEngineDef } from '@/core/catalog/piston/schema';
-import { PistonSnap } from '@/core/sim/blocks/snapshot/piston';
-import { clamp, RAD_PER_DEG } from '@/core/sim/math';
-import { color } from '@/ui/tokens';
+import type { EngineDef } from '@/core/catalog/engines';
 
-import { EngineModel } from './model';
+import { buildModel } from './build-model';
+import { FOV_DEG, Orbit } from './orbit';
 
-const CAMERA = { fov: 26 };
-const RAD_PER_POINT = 0.01;
-/** The bounding sphere is far larger than the engine, so the frame may cut into it. */
-const FRAMING = 0.86;
+const CAMERA = { fov: FOV_DEG, near: 0.5, far: 200 };
 
-class Orbit {
-  polarRad = 1.35;
-  azimuthRad = 1.0;
-  private moved = true;
-
-  drag(across: number, down: number): void {
-    this.azimuthRad -= across * RAD_PER_POINT;
-    this.polarRad = clamp(this.polarRad - down * RAD_PER_POINT, 0.3, 1.7);
-    this.moved = true;
-    frames.request();
-  }
-
-  takeMoved(): boolean {
-    const { moved } = this;
-    this.moved = false;
-    return moved;
-  }
+interface EngineViewProps {
+  engine: EngineDef;
+  /** Replaces what the run says with what should be seen, as a strobe does. */
+  filter?(frame: Frame): Frame;
 }
 
-function Studio({ engine, orbit }: { engine: CarEngineDef; orbit: Orbit }): ReactElement {
-  const model = useMemo(() => new EngineModel(engine), [engine]);
+function Studio({ engine, filter, orbit }: EngineViewProps & { orbit: Orbit }): ReactElement {
+  const look = useLooks((looks) => looks[engine.id]);
+  const model = useMemo(() => buildModel(engine, look), [engine, look]);
   const camera = useThree((state) => state.camera);
   const size = useThree((state) => state.size);
-  const shownRad = useRef(NaN);
+  const shown = useRef(NaN);
   useEffect(() => () => model.dispose(), [model]);
-  useSceneFrames(({ snapshot, aheadS }) => {
-    const crankRad = snapshot[PistonSnap.CrankAngleRad] + snapshot[PistonSnap.CrankRadS] * aheadS;
-    const changed = orbit.takeMoved() || crankRad !== shownRad.current;
-    shownRad.current = crankRad;
-    model.pose(crankRad, snapshot);
-    const { center, radius } = model.bounds;
-    const distance =
-      (FRAMING * radius) /
-      Math.tan((CAMERA.fov / 2) * RAD_PER_DEG) /
-      Math.min((0.85 * size.width) / size.height, 1);
-    camera.position.setFromSphericalCoords(distance, orbit.polarRad, orbit.azimuthRad).add(center);
-    camera.lookAt(center);
-    return changed;
+  useSceneFrames((frame) => {
+    const before = shown.current;
+    shown.current = model.pose(filter?.(frame) ?? frame) + orbit.moves;
+    orbit.aim(camera, model.framing, size.width / size.height);
+    return shown.current !== before;
   });
-  return (
-    <>
-      <hemisphereLight args={['#DCE6F2', '#2A2622', 1.6]} />
-      <directionalLight position={[6, 6, 3]} intensity={3} />
-      <directionalLight position={[-5, 3, -6]} intensity={2.5} color="#9CC4FF" />
-      <primitive object={model.root} />
-    </>
-  );
+  return <primitive object={model.root} />;
 }
 
-/** The engine in its studio. A drag orbits it. */
-export function EngineView({ engine }: { engine: CarEngineDef }): ReactElement {
+/** The engine in its studio. A drag orbits it, and a pinch zooms. */
+export function EngineView(props: EngineViewProps): ReactElement {
+  const { t } = useTranslation();
   const [orbit] = useState(() => new Orbit());
   const pan = usePanGesture({
     runOnJS: true,
@@ -76,12 +52,17 @@ export function EngineView({ engine }: { engine: CarEngineDef }): ReactElement {
     onUpdate: ({ changeX, changeY }) => orbit.drag(changeX, changeY),
     onFinalize: () => frames.setTouching(orbit, false),
   });
+  const pinch = usePinchGesture({ runOnJS: true, onUpdate: ({ scaleChange }) => orbit.pinch(scaleChange) });
   return (
-    <GestureDetector gesture={pan}>
-      <View collapsable={false} style={StyleSheet.absoluteFill}>
-        <LinearGradient colors={[color.ground, color.panel, color.ground]} style={StyleSheet.absoluteFill} />
+    <GestureDetector gesture={useSimultaneousGestures(pan, pinch)}>
+      <View
+        collapsable={false}
+        role="img"
+        aria-label={t('stage.model', { engine: t(`engines.name.${props.engine.id}`) })}
+        style={StyleSheet.absoluteFill}
+      >
         <SceneCanvas camera={CAMERA}>
-          <Studio engine={engine} orbit={orbit} />
+          <Studio {...props} orbit={orbit} />
         </SceneCanvas>
       </View>
     </GestureDetector>

@@ -1,125 +1,107 @@
 import {
-  Box3,
   type BufferGeometry,
-  Color,
-  CylinderGeometry,
   Group,
   InstancedMesh,
   type Material,
   Mesh,
-  Object3D,
-  Sphere,
+  type Object3D,
+  type Vector3,
 } from 'three';
-import { mergeGeometries } from 'three/addons/utils/BufferGeometryUtils.js';
 
-import type { CarEngineDef } from '@/core/catalog/piston/schema';
-import { CYLINDER_READINGS, CYLINDER_STRIDE, CylinderSnap } from '@/core/sim/blocks/snapshot/piston';
+import type { Frame } from '@/components/frames/scheduler';
+import { ALLOY_COLORS, COVER_COLORS, type EngineLook } from '@/core/catalog/looks';
 
-import { blockLength, castings, CRANK_AXIS, CROWN, deckHeight, disc, slab } from './castings';
-import { FINISHES } from './finishes';
-import { type Linkage, linkageOf, slide, type Station } from './linkage';
+import { alloy, FINISHES, paint } from './finishes';
+import { merged } from './solids';
 
-const COLD_GAS = new Color('#16222E');
-const FLAME = new Color('#FF8A24');
+export type Finish = keyof typeof FINISHES | 'cover' | 'header';
+export type Parts = Partial<Record<Finish, BufferGeometry[]>>;
 
-const merged = (parts: BufferGeometry[]): BufferGeometry =>
-  mergeGeometries(parts.map((part) => (part.index ? part.toNonIndexed() : part)));
-
-function crankshaft(linkage: Linkage): BufferGeometry {
-  const { crankRadius, stations } = linkage;
-  const length = blockLength(linkage);
-  const throws = stations.flatMap(({ axisRad, firingRad, z }) =>
-    [
-      disc(0.19, 0.4).translate(0, crankRadius, 0),
-      ...[-0.2, 0.2].flatMap((side) => [
-        slab(0.46, crankRadius + 0.4, 0.1).translate(0, crankRadius / 2, side),
-        disc(0.75 * crankRadius, 0.12).translate(0, -0.4 * crankRadius, side),
-        disc(0.2, 0.42).translate(0, 0, 2.3 * side),
-      ]),
-    ].map((part) => part.translate(0, 0, z).rotateZ(axisRad - firingRad)),
-  );
-  return merged([
-    ...throws,
-    disc(1, 0.16).translate(0, 0, -length / 2 - 0.2),
-    disc(0.45, 0.2).translate(0, 0, length / 2 + 0.2),
-  ]);
+/** How the camera should first see a model. */
+export interface Framing {
+  centre: Vector3;
+  /** Half the width and height that must be in view. */
+  halfWidth: number;
+  halfHeight: number;
+  floorY: number;
+  polarRad: number;
+  azimuthRad: number;
 }
 
-/** A cutaway of one engine, built from the definition that the physics uses. */
-export class EngineModel {
+/** A part that turns less than this in a frame is drawn sharp. */
+const SHARP_RAD = 0.35;
+export const TRAILS = 3;
+
+/** How far behind its present angle each trail of a part is drawn; 0 when it is slow enough to need none. */
+export function trailStepRad(speedRadS: number, elapsedS: number, periodRad: number): number {
+  const travelRad = Math.abs(speedRadS) * elapsedS;
+  return travelRad < SHARP_RAD * (periodRad / (2 * Math.PI))
+    ? 0
+    : Math.min(travelRad, periodRad) / (TRAILS + 1);
+}
+
+/** Copies of one part, each placed by a turn about z, a position and a stretch along its own y. */
+export class Copies extends InstancedMesh {
+  frustumCulled = false;
+
+  put(i: number, turnRad: number, x: number, y: number, z: number, stretch = 1): void {
+    const matrix = this.instanceMatrix.array;
+    const [cos, sin, at] = [Math.cos(turnRad), Math.sin(turnRad), 16 * i];
+    matrix[at] = cos;
+    matrix[at + 1] = sin;
+    matrix[at + 4] = -sin * stretch;
+    matrix[at + 5] = cos * stretch;
+    matrix[at + 12] = x;
+    matrix[at + 13] = y;
+    matrix[at + 14] = z;
+    this.instanceMatrix.needsUpdate = true;
+  }
+}
+
+/** An engine in 3D. It owns its geometry, and the materials of its look. */
+export abstract class Model {
   readonly root = new Group();
-  readonly bounds: Sphere;
-  private readonly linkage: Linkage;
-  private readonly crank: Mesh;
-  private readonly pistons: InstancedMesh;
-  private readonly rods: InstancedMesh;
-  private readonly charges: InstancedMesh;
-  private readonly place = new Object3D();
-  private readonly tint = new Color();
+  abstract readonly framing: Framing;
+  protected readonly finishes;
+  private readonly owned: Material[];
 
-  constructor(engine: CarEngineDef) {
-    const linkage = (this.linkage = linkageOf(engine));
-    for (const [finish, parts] of Object.entries(castings(engine, linkage))) {
-      this.root.add(new Mesh(merged(parts), FINISHES[finish as keyof typeof FINISHES]));
-    }
-    this.bounds = new Box3().setFromObject(this.root).getBoundingSphere(new Sphere());
-    const each = (geometry: BufferGeometry, finish: Material): InstancedMesh =>
-      Object.assign(new InstancedMesh(geometry, finish, engine.cylinders), { frustumCulled: false });
-    const lands = [0.27, 0.18, 0.09].map((y) => new CylinderGeometry(0.5, 0.5, 0.06, 24).translate(0, y, 0));
-    const { rodLength } = linkage;
-    this.crank = new Mesh(crankshaft(linkage), FINISHES.forged);
-    this.pistons = each(
-      merged([new CylinderGeometry(0.47, 0.47, 0.5, 24).translate(0, 0.04, 0), ...lands]),
-      FINISHES.machined,
-    );
-    this.rods = each(
-      merged([
-        slab(0.22, rodLength, 0.12).translate(0, -rodLength / 2, 0),
-        disc(0.29, 0.2).translate(0, -rodLength, 0),
-      ]),
-      FINISHES.machined,
-    );
-    this.charges = each(new CylinderGeometry(0.49, 0.49, 1, 24).translate(0, 0.5, 0), FINISHES.gas);
-    this.root.add(this.crank, this.pistons, this.rods, this.charges);
+  constructor(look: EngineLook) {
+    this.finishes = {
+      ...FINISHES,
+      cover: paint(COVER_COLORS[look.coverColor]),
+      header: alloy(ALLOY_COLORS[look.headerAlloy]),
+    };
+    this.owned = [this.finishes.cover, this.finishes.header];
   }
 
-  pose(crankRad: number, snapshot: Float64Array): void {
-    const deck = deckHeight(this.linkage);
-    this.crank.rotation.z = crankRad;
-    this.linkage.stations.forEach((station, i) => {
-      const { height, leanRad } = slide(this.linkage, crankRad - station.firingRad);
-      this.put(this.pistons, i, station, height, 0, 1);
-      this.put(this.rods, i, station, height, leanRad, 1);
-      this.put(this.charges, i, station, height + CROWN, 0, deck - height - CROWN);
-      // Gas glows from about 900 K, and is at its brightest by 2,100 K.
-      const gasK = snapshot[CYLINDER_READINGS + i * CYLINDER_STRIDE + CylinderSnap.TemperatureK];
-      this.charges.setColorAt(
-        i,
-        this.tint.lerpColors(COLD_GAS, FLAME, Math.min(Math.max((gasK - 900) / 1200, 0), 1)),
-      );
-    });
-    this.charges.instanceColor!.needsUpdate = true;
-  }
+  /** Sets every part as the run has it, and returns a number that changes whenever the picture does. */
+  abstract pose(frame: Frame): number;
 
   dispose(): void {
-    for (const part of this.root.children as Mesh[]) part.geometry.dispose();
-    for (const parts of [this.pistons, this.rods, this.charges]) parts.dispose();
+    this.root.traverse((part) => {
+      if (part instanceof Mesh) part.geometry.dispose();
+      if (part instanceof InstancedMesh) part.dispose();
+    });
+    for (const material of this.owned) material.dispose();
   }
 
-  private put(
-    parts: InstancedMesh,
-    i: number,
-    { axisRad, z }: Station,
-    height: number,
-    leanRad: number,
-    stretch: number,
-  ): void {
-    const { place } = this;
-    place.position.set(0, height, z).applyAxisAngle(CRANK_AXIS, axisRad);
-    place.rotation.z = axisRad + leanRad;
-    place.scale.y = stretch;
-    place.updateMatrix();
-    parts.setMatrixAt(i, place.matrix);
-    parts.instanceMatrix.needsUpdate = true;
+  /** Adds parts that move as one, in a mesh for each finish. */
+  protected assemble(parts: Parts, parent: Object3D = this.root): Group {
+    const group = new Group();
+    for (const [name, pieces] of Object.entries(parts))
+      if (pieces.length > 0) group.add(new Mesh(merged(pieces), this.finishes[name as Finish]));
+    parent.add(group);
+    return group;
+  }
+
+  protected copies(geometry: BufferGeometry, material: Material, count: number): Copies {
+    const copies = new Copies(geometry, material, count);
+    this.root.add(copies);
+    return copies;
+  }
+
+  protected own<Owned extends Material>(material: Owned): Owned {
+    this.owned.push(material);
+    return material;
   }
 }

@@ -5,37 +5,39 @@ import { AppState } from 'react-native';
 import { crashReporter } from '@/api/crash';
 import { engineHost, liveRun } from '@/api/engine';
 import { useSettings } from '@/api/storage/settings';
-import { initialControls } from '@/core/run/controls';
+import { CLUTCH_MODES, DRIVE_MODES, LISTEN_POSITIONS } from '@/core/choices';
 import { Control } from '@/core/sim/blocks/controls';
 import { showToast } from '@/ui/toast';
 
-import { useEngine, useListenPosition } from './use-machine';
-import { useRunSignal } from './use-run';
-
-const PREFERENCE_CONTROLS = [Control.ClutchMode, Control.DriveMode, Control.Listen];
+import { useHaptics } from './use-haptics';
+import { useEngine, useGearbox, useListenPosition } from './use-machine';
+import { useControl, useRunSignal } from './use-run';
 
 /** Keeps the live run in step with the settings and with the app's life. It draws nothing. */
 export function RunKeeper(): null {
   const { t } = useTranslation();
   const engine = useEngine();
-  const listenPos = useListenPosition();
-  const clutchMode = useSettings((settings) => settings.clutchMode);
-  const driveMode = useSettings((settings) => settings.driveMode);
+  const gearbox = useGearbox()?.type;
+  useControl(Control.Listen, LISTEN_POSITIONS.indexOf(useListenPosition()));
+  useControl(
+    Control.ClutchMode,
+    useSettings(({ clutchMode }) => CLUTCH_MODES.indexOf(clutchMode)),
+  );
+  useControl(
+    Control.DriveMode,
+    useSettings(({ driveMode }) => DRIVE_MODES.indexOf(driveMode)),
+  );
+  useControl(
+    Control.Meter,
+    useSettings(({ level }) => Number(level === 'Lab')),
+  );
+  useHaptics();
 
   useEffect(() => {
     crashReporter.log(`Loading ${engine.id}`);
     // A new seed for each load, so that no two trees or idles are the same.
-    void liveRun.load({ engine, seed: Date.now() % 2 ** 31 });
-  }, [engine]);
-
-  useEffect(() => {
-    const apply = (): void => {
-      const controls = initialControls({ clutchMode, driveMode, listenPos });
-      for (const control of PREFERENCE_CONTROLS) liveRun.set(control, controls[control]);
-    };
-    apply();
-    return liveRun.on('loaded', apply);
-  }, [clutchMode, driveMode, listenPos]);
+    void liveRun.load({ engine, gearbox, seed: Date.now() % 2 ** 31 });
+  }, [engine, gearbox]);
 
   useEffect(() => {
     engineHost.onInterruption((interrupted) => liveRun.setPaused('interruption', interrupted));

@@ -1,53 +1,103 @@
-import type { Size } from '@/ui/layout';
+import { type Box, box, type Size } from '@/ui/layout';
 
-export interface Box extends Size {
-  left: number;
-  top: number;
-}
+export type CarBoxes = Record<'shifter' | 'clutch' | 'brake' | 'throttle' | 'mode' | 'start' | 'launch', Box>;
+export type AircraftBoxes = Record<'levers' | 'magnetos' | 'start' | 'skip', Box>;
 
-export interface Regions {
+/** Every part keeps its place in the tree whatever the shape, so that rotating remounts nothing. */
+export interface Regions<Controls> {
+  /** Where the engine can be seen, with nothing but overlays in front of it. */
   engine: Box;
   instruments: Box;
-  leftPod: Box;
-  rightPod: Box;
+  /** Covers all the controls. */
+  hardware: Box;
+  controls: Controls;
 }
 
 export const TOP_BAR_HEIGHT = 48;
+const MARGIN = 10;
 
-const box = (left: number, top: number, width: number, height: number): Box => ({
-  left: Math.round(left),
-  top: Math.round(top),
-  width: Math.round(width),
-  height: Math.round(height),
-});
+/** Controls are a little larger on a tablet, and a little smaller on a short phone. */
+const unitOf = ({ width, height }: Size): number =>
+  Math.min(Math.min(width, height) / 390, Math.max(width, height) / 780, 1.35);
 
-function upright({ width, height }: Size): Regions {
-  const podHeight = Math.min(height * 0.22, 280);
-  const podWidth = Math.min(width / 2, 320);
-  const instrumentsHeight = Math.min(width * 0.56, height * 0.27);
-  const podTop = height - podHeight;
+export function carRegions(area: Size, shifterOnLeft: boolean): Regions<CarBoxes> {
+  const { width, height } = area;
+  const u = unitOf(area);
+  const onSide = (left: boolean, inset: number, top: number, across: number, down: number): Box =>
+    box(
+      left ? MARGIN + inset * u : width - MARGIN - (inset + across) * u,
+      height - top * u,
+      across * u,
+      down * u,
+    );
+  const pedals = {
+    clutch: onSide(true, 0, 126, 70, 122),
+    brake: onSide(false, 76, 126, 70, 122),
+    throttle: onSide(false, 0, 126, 70, 122),
+  };
+  const shifter = onSide(shifterOnLeft, 0, 250, 168, 118);
+  if (width > height) {
+    const pod = MARGIN + 180 * u;
+    const down = Math.min(0.45 * (width - 2 * pod), 0.37 * height);
+    return {
+      engine: box(pod, TOP_BAR_HEIGHT, width - 2 * pod, height - down - TOP_BAR_HEIGHT),
+      instruments: box(pod, height - down, width - 2 * pod, down),
+      hardware: box(0, height - 300 * u, width, 300 * u),
+      controls: {
+        ...pedals,
+        shifter,
+        start: onSide(!shifterOnLeft, 2, 226, 76, 76),
+        mode: onSide(!shifterOnLeft, 88, 212, 84, 48),
+        launch: onSide(true, 78, 108, 96, 88),
+      },
+    };
+  }
+  const top = height - 256 * u;
+  const down = Math.min(0.45 * width, 0.24 * height);
   return {
-    engine: box(0, TOP_BAR_HEIGHT, width, podTop - instrumentsHeight - TOP_BAR_HEIGHT),
-    instruments: box(0, podTop - instrumentsHeight, width, instrumentsHeight),
-    leftPod: box(0, podTop, podWidth, podHeight),
-    rightPod: box(width - podWidth, podTop, podWidth, podHeight),
+    engine: box(0, TOP_BAR_HEIGHT, width, top - down - TOP_BAR_HEIGHT),
+    instruments: box(0, top - down, width, down),
+    hardware: box(0, top - 10, width, height - top + 10),
+    controls: {
+      ...pedals,
+      shifter,
+      start: onSide(!shifterOnLeft, 6, 232, 80, 80),
+      mode: onSide(!shifterOnLeft, 102, 216, 86, 48),
+      launch: onSide(true, 82, 110, 128, 88),
+    },
   };
 }
 
-function onItsSide({ width, height }: Size): Regions {
-  const podWidth = Math.min(width * 0.25, 290);
-  const podHeight = Math.min(height - TOP_BAR_HEIGHT, 320);
-  const middle = width - 2 * podWidth;
-  const instrumentsHeight = Math.min(middle * 0.5, height * 0.4);
+export function aircraftRegions(area: Size): Regions<AircraftBoxes> {
+  const { width, height } = area;
+  const u = unitOf(area);
+  const levers = box(width - MARGIN - 186 * u, height - 196 * u, 186 * u, 192 * u);
+  if (width > height) {
+    const [left, right] = [MARGIN + 118 * u, 2 * MARGIN + 186 * u];
+    const down = Math.min(0.47 * height, 0.36 * (width - left - right));
+    return {
+      engine: box(0, TOP_BAR_HEIGHT, width, height - down - TOP_BAR_HEIGHT),
+      instruments: box(left, height - down, width - left - right, down),
+      hardware: box(0, height - 240 * u, width, 240 * u),
+      controls: {
+        levers,
+        start: box(MARGIN + 16 * u, height - 92 * u, 78 * u, 78 * u),
+        skip: box(MARGIN, height - 226 * u, 112 * u, 44),
+        magnetos: box(MARGIN, height - 178 * u, 108 * u, 80 * u),
+      },
+    };
+  }
+  const top = height - 200 * u;
+  const down = Math.min(0.735 * width, 0.36 * height);
   return {
-    engine: box(0, TOP_BAR_HEIGHT, width, height - instrumentsHeight - TOP_BAR_HEIGHT),
-    instruments: box(podWidth, height - instrumentsHeight, middle, instrumentsHeight),
-    leftPod: box(0, height - podHeight, podWidth, podHeight),
-    rightPod: box(width - podWidth, height - podHeight, podWidth, podHeight),
+    engine: box(0, TOP_BAR_HEIGHT, width, top - down - TOP_BAR_HEIGHT),
+    instruments: box(0, top - down, width, down),
+    hardware: box(0, top - 10, width, height - top + 10),
+    controls: {
+      levers,
+      start: box(MARGIN + 2, height - 168 * u, 78 * u, 78 * u),
+      skip: box(MARGIN, height - 66 * u, 164 * u, 46),
+      magnetos: box(MARGIN + 84 * u, height - 176 * u, 96 * u, 76 * u),
+    },
   };
-}
-
-/** Divides the Stage's safe area. Every part keeps its place in the tree, so that rotating remounts nothing. */
-export function stageRegions(area: Size): Regions {
-  return area.width > area.height ? onItsSide(area) : upright(area);
 }

@@ -2,50 +2,108 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useSettings } from '@/api/storage/settings';
 import { Cluster } from '@/components/clusters/cluster';
-import { StartButton } from '@/components/controls/start-button';
-import { ThrottlePedal } from '@/components/controls/throttle-pedal';
+import { COCKPITS } from '@/components/cockpits/cockpit';
+import { AircraftControls, CarControls } from '@/components/controls/controls';
+import { HardwareScene } from '@/components/controls/hardware-scene';
+import { Backdrop } from '@/components/engine-view/backdrop';
 import { EngineView } from '@/components/engine-view/engine-view';
-import { useEngine } from '@/components/run/use-machine';
-import { useLayout } from '@/ui/layout';
-import { color, TOUCH_TARGET } from '@/ui/tokens';
+import { useEngine, useGearbox } from '@/components/run/use-machine';
+import { SetupSheet } from '@/components/strip/setup-sheet';
+import { Strip } from '@/components/strip/strip';
+import { BOARD_HEIGHT } from '@/components/strip/timing-board';
+import { useStrip } from '@/components/strip/use-strip';
+import { hasGate } from '@/core/catalog/cars/cars';
+import { type Box, useLayout, useSize } from '@/ui/layout';
+import { color } from '@/ui/tokens';
 
+import { DataStrip } from './data-strip';
 import { ListeningChips } from './listening-chips';
-import { stageRegions } from './regions';
+import { aircraftRegions, carRegions } from './regions';
 import { TopBar } from './top-bar';
+import { useHints } from './use-hints';
+
+/** Whenever the driver must clutch to shift, the shifter goes under the other thumb. */
+function useShifterOnLeft(): boolean {
+  const gearbox = useGearbox();
+  const gated = gearbox !== undefined && hasGate(gearbox.type);
+  return useSettings(
+    ({ driveSide, clutchMode }) =>
+      driveSide === 'LHD' && !(gated && (clutchMode === 'OFF' || clutchMode === 'LAUNCH')),
+  );
+}
 
 export function StageScreen(): ReactElement {
   const engine = useEngine();
+  const gearbox = useGearbox();
   const layout = useLayout();
   const insets = useSafeAreaInsets();
+  const { isOpen, isChoosing } = useStrip();
+  const [foot, onFootLayout] = useSize();
   const area = {
     width: layout.width - insets.left - insets.right,
     height: layout.height - insets.top - insets.bottom,
   };
-  const regions = stageRegions(area);
+  const [car, aircraft] = [carRegions(area, useShifterOnLeft()), aircraftRegions(area)];
+  const regions = gearbox ? car : aircraft;
+  const racing = isOpen && engine.kind === 'car' && gearbox !== undefined;
   const chipsInBar = layout.isLandscape || layout.isTablet;
+  const Cockpit = COCKPITS[engine.id as keyof typeof COCKPITS];
+  const size = { width: regions.instruments.width, height: regions.instruments.height };
+  // On a short screen the overlays lie in front of the engine, since it has no room to give them.
+  const { top, height } = regions.engine;
+  const covered = Math.min(
+    0.8 * ((racing ? BOARD_HEIGHT : 0) + (foot?.height ?? 0)),
+    Math.max(height - 170, 0),
+  );
+  const view: Box = {
+    ...regions.engine,
+    top: top + (racing ? Math.min(BOARD_HEIGHT, covered) : 0),
+    height: height - covered,
+  };
+  useHints(engine.kind === 'car');
   return (
     <View style={styles.screen}>
       <View style={[styles.region, insets]}>
-        <View testID="engine-view" style={[styles.region, regions.engine]}>
+        <View style={[styles.region, regions.engine, styles.wall]}>
+          <Backdrop />
+        </View>
+        <View testID="engine-view" style={[styles.region, view]}>
           <EngineView engine={engine} />
         </View>
         <View testID="instruments" style={[styles.region, regions.instruments]}>
-          <Cluster engine={engine} />
+          {engine.kind === 'car' && gearbox ? (
+            <Cluster redlineRpm={engine.redlineRpm} gearbox={gearbox.type} size={size} />
+          ) : (
+            <Cockpit size={size} />
+          )}
         </View>
-        <View style={[styles.region, styles.pod, regions.leftPod]}>
-          <StartButton />
-        </View>
-        <View style={[styles.region, styles.pod, regions.rightPod]}>
-          <ThrottlePedal />
-        </View>
-        <TopBar>{chipsInBar && <ListeningChips />}</TopBar>
-        {!chipsInBar && (
-          <View style={[styles.chips, { top: regions.instruments.top - TOUCH_TARGET }]}>
-            <ListeningChips />
+        <View style={[styles.region, regions.engine, styles.overlay]}>
+          <View style={styles.foot} onLayout={onFootLayout}>
+            <DataStrip engine={engine} />
+            {!chipsInBar && <ListeningChips />}
           </View>
+        </View>
+        <HardwareScene area={regions.hardware}>
+          {gearbox ? (
+            <CarControls gearbox={gearbox} boxes={car.controls} />
+          ) : (
+            <AircraftControls key={engine.id} id={engine.id} boxes={aircraft.controls} />
+          )}
+        </HardwareScene>
+        {racing && (
+          <Strip
+            key={`${engine.id} ${gearbox.id}`}
+            engine={engine}
+            gearbox={gearbox}
+            area={regions.engine}
+            button={car.controls.launch}
+          />
         )}
+        <TopBar>{chipsInBar && <ListeningChips />}</TopBar>
       </View>
+      {isChoosing && <SetupSheet />}
     </View>
   );
 }
@@ -53,6 +111,7 @@ export function StageScreen(): ReactElement {
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: color.ground, userSelect: 'none' },
   region: { position: 'absolute' },
-  pod: { alignItems: 'center', justifyContent: 'center' },
-  chips: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+  wall: { left: 0, width: '100%' },
+  overlay: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  foot: { minHeight: 1, pointerEvents: 'box-none' },
 });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { CAR_ENGINE_IDS, GEARBOX_TYPES } from '@/core/catalog/ids';
-import { CLUTCH_MODES, DRIVE_MODES, LISTEN_POSITIONS } from '@/core/choices';
+import { ENGINE_IDS, GEARBOX_TYPES } from '@/core/catalog/ids';
+import { CLUTCH_MODES, DRAG_EVENTS, DRIVE_MODES, LISTEN_POSITIONS } from '@/core/choices';
 
 export const LANGUAGES = ['en', 'ko'] as const;
 export const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
@@ -10,6 +10,8 @@ export const LEVELS = ['Driver', 'Engineer', 'Lab'] as const;
 export const FRAME_RATES = ['auto', '120', '60'] as const;
 export const CLUSTER_IDS = ['analog', 'analog-display', 'race', 'tft'] as const;
 export const LIGHTINGS = ['auto', 'day', 'night'] as const;
+
+export const OPPONENTS = ['none', 'ghost', 'factory'] as const;
 
 /** What a first launch takes from the device. */
 export interface DeviceDefaults {
@@ -33,9 +35,13 @@ const settingsSchema = z.object({
   driveMode: z.enum(DRIVE_MODES).catch('COMFORT'),
   listenPos: z.enum(LISTEN_POSITIONS).catch('exhaust'),
   hapticsOn: z.boolean().catch(true),
-  selectedEngineId: z.enum(CAR_ENGINE_IDS).catch('inline4'),
+  selectedEngineId: z.enum(ENGINE_IDS).catch('inline4'),
+  fighterPanel: z.enum(['analog', 'glass']).catch('analog'),
+  dragEvent: z.enum(DRAG_EVENTS).catch('quarter'),
+  opponent: z.enum(OPPONENTS).catch('factory'),
   /** By engine id. */
   gearboxes: lenientMap(z.enum(GEARBOX_TYPES)),
+  launchRpms: lenientMap(z.number().min(1000).max(12_000)),
 });
 
 export type Settings = Omit<z.infer<typeof settingsSchema>, keyof DeviceDefaults> & DeviceDefaults;

@@ -1,12 +1,31 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import { cockpit } from './strings/cockpit';
 import { common } from './strings/common';
 import { engines } from './strings/engines';
+import { focus } from './strings/focus';
+import { garage, pro } from './strings/garage';
 import { settings } from './strings/settings';
-import { stage } from './strings/stage';
+import { controls, data, hints, stage } from './strings/stage';
+import { boards, slips, strip } from './strings/strip';
 
-export const FEATURES = { common, engines, stage, settings };
+export const FEATURES = {
+  boards,
+  cockpit,
+  common,
+  controls,
+  data,
+  engines,
+  focus,
+  garage,
+  hints,
+  pro,
+  settings,
+  slips,
+  stage,
+  strip,
+};
 
 type Features = typeof FEATURES;
 

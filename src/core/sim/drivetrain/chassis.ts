@@ -54,7 +54,7 @@ export class Chassis {
   }
 
   isAtRest(): boolean {
-    return this.speedMS === 0.0 && this.wheels.speedRadS === 0.0;
+    return this.speedMS === 0.0 && Math.abs(this.wheels.speedRadS) < 1e-6;
   }
 
   kineticJ(): f64 {

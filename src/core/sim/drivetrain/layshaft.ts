@@ -93,7 +93,7 @@ export abstract class Layshaft extends Gearbox {
 
   private moveLever(slot: i32, driver: Driver): void {
     if (slot === this.lever || (driver.clutchMode === ClutchMode.Guard && this.refuses(slot))) return;
-    if (this.cutsTorque(driver) && (this.gear > 0 || slot > 0)) this.shiftingS = LONGEST_SHIFT_S;
+    if (this.cutsTorque(driver) && this.chassis.speedMS > 1.0) this.shiftingS = LONGEST_SHIFT_S;
     this.lever = slot;
     this.gear = 0;
     this.selectingS = 0.0;

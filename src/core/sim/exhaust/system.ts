@@ -6,7 +6,7 @@ import { Source } from '../sound/source';
 import { Branch } from './branch';
 import { ExhaustPort } from './port';
 
-const STACK_RING_M: f64 = 0.65;
+const STACK_RING_M: f64 = 0.5;
 
 /** Everything behind the collectors. The mean back pressure is the engine's own business. */
 export class ExhaustSystem {

@@ -8,7 +8,7 @@ import { STEP_S, STEPS_PER_TICK } from '../timing';
 import { Propeller } from './propeller';
 
 /** Gutin: the first harmonic at 1 m, for each newton of thrust with the tips at Mach 1. */
-const LOADING_PA_PER_N: f64 = 0.045;
+const LOADING_PA_PER_N: f64 = 0.0016;
 const STARTER_MESH_RAD_S: f64 = TWO_PI * 1900.0;
 
 /** The propeller's beat and wash, and the whine of the starter's flywheel. */
@@ -38,8 +38,8 @@ export class RadialSound {
         (this.loadingPa * sin(this.passingRad)) / (1.0 + hardness * (hardness - 2.0 * cos(this.passingRad)));
     }
     this.passingRad = wrap(this.passingRad, TWO_PI);
-    this.wash.add(samples, 150.0 + 700.0 * mach, 0.12 * loadingPa);
-    this.starterMesh.add(samples, STARTER_MESH_RAD_S * flywheel, 2.5 * flywheel);
-    this.starterGrowl.add(samples, 0.29 * STARTER_MESH_RAD_S * flywheel, 1.8 * flywheel);
+    this.wash.add(samples, 150.0 + 700.0 * mach, 0.2 * loadingPa);
+    this.starterMesh.add(samples, STARTER_MESH_RAD_S * flywheel, 0.6 * flywheel);
+    this.starterGrowl.add(samples, 0.29 * STARTER_MESH_RAD_S * flywheel, 0.35 * flywheel);
   }
 }

@@ -49,7 +49,7 @@ export class Ear {
     const direct: f64 = this.position.y - source.y;
     const image: f64 = this.position.y + source.y;
     const directM: f64 = Math.sqrt(flat + direct * direct);
-    const facing: f64 = 1.0 + (source.rearwards * along) / directM;
+    const facing: f64 = 1.0 - (source.rearwards * along) / directM;
     this.paths.push(new Path(source, directM, facing));
     this.paths.push(new Path(source, Math.sqrt(flat + image * image), facing * GROUND_REFLECTION));
   }

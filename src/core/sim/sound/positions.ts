@@ -43,7 +43,7 @@ function roundCar(): Position[] {
     new Position(-0.4, 1.1, 0.2, HEAD_M, 0.8, 300.0),
     new Position(0.3, 1.3, -1.4, HEAD_M, 1.5, OPEN_AIR_HZ),
     new Position(1.0, 1.5, -4.5, HEAD_M, 0.5, OPEN_AIR_HZ),
-    new Position(1.3, 0.7, 2.7, HEAD_M, 0.56, OPEN_AIR_HZ),
+    new Position(1.3, 0.7, 2.7, HEAD_M, 0.7, OPEN_AIR_HZ),
     new Position(tailpipeX(0, 1) + offsetM, TAILPIPE_Y, TAILPIPE_Z + offsetM, 0.0, 400.0, OPEN_AIR_HZ),
   ];
 }
@@ -64,7 +64,7 @@ export function listeningPositions(definition: Float64Array): Position[] {
   const kind: i32 = toInt(definition[Def.Kind]);
   if (kind === MachineKind.Turbofan)
     return definition[TurbofanField.AfterburnerK] > 0.0
-      ? roundAircraft(90.0, 8000.0)
-      : roundAircraft(32.0, 400.0);
-  return kind === MachineKind.Radial ? roundAircraft(12.0, 400.0) : roundCar();
+      ? roundAircraft(110.0, 8000.0)
+      : roundAircraft(50.0, 1600.0);
+  return kind === MachineKind.Radial ? roundAircraft(1.4, 400.0) : roundCar();
 }

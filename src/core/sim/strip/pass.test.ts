@@ -20,10 +20,11 @@ const until = (run: Rig, phase: PassPhase) => run.advanceUntil(() => run.read(Pa
 function twoThumbs(run: Rig, id: keyof typeof CARS, reactionS: number) {
   stage(run).set(Control.LaunchRpm, CARS[id].launchRpm).set(Control.Throttle, 1).set(Control.LaunchHeld, 1);
   run.advanceUntil(() => run.read(PassSnap.SinceGreenS) >= reactionS, 30);
-  run.set(Control.LaunchHeld, 0).advance(1);
+  const feather = () => run.set(Control.Throttle, run.read(DriveSnap.WheelSlip) > 0.25 ? 0.65 : 1);
+  run.set(Control.LaunchHeld, 0).advance(1, feather);
   const finished = () => run.read(PassSnap.Phase) > PassPhase.Run;
   while (!finished()) {
-    run.advanceUntil(() => finished() || run.read(Snap.Rpm) > ENGINES[id].redlineRpm, 60);
+    run.advanceUntil(() => finished() || run.read(Snap.Rpm) > ENGINES[id].redlineRpm, 60, feather);
     run.press(Control.ShiftUpPresses).advance(0.7);
   }
   return run;

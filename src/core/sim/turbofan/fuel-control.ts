@@ -8,7 +8,7 @@ import { Cycle } from './cycle';
 const FAN_GAIN_PER_S: f64 = 1.5;
 const IDLE_GAIN_PER_S: f64 = 0.8;
 const FAN_LOOK_AHEAD_S: f64 = 0.2;
-const STARTING_RISE_PER_S: f64 = 0.016;
+const STARTING_RISE_PER_S: f64 = 0.018;
 const MOST_RISE_PER_S: f64 = 0.11;
 const MOST_FALL_PER_S: f64 = 0.09;
 /** How fast the metering valve answers an error in that acceleration, in rated flows a second. */

@@ -18,11 +18,11 @@ const LIGHTHILL: f64 = 4.0e-5;
 const SATURATION_MACH: f64 = 1.9;
 const PEAK_STROUHAL: f64 = 0.25;
 // Pressures at 1 m.
-const FAN_TONE_PA: f64 = 110.0;
-const BUZZ_SAW_PA: f64 = 150.0;
-const CORE_TONE_PA: f64 = 22.0;
-const STARTER_PA: f64 = 2.5;
-const RUMBLE_PA_PER_ROOT_W: f64 = 0.006;
+const FAN_TONE_PA: f64 = 130.0;
+const BUZZ_SAW_PA: f64 = 300.0;
+const CORE_TONE_PA: f64 = 45.0;
+const STARTER_PA: f64 = 9.0;
+const RUMBLE_PA_PER_ROOT_W: f64 = 0.0035;
 /** A change of heat release is a monopole: (γ − 1) / 4πc² for each watt a second. */
 const THUMP_PA_PER_W_S: f64 = 2.75e-7;
 const STARTER_BLADE_PASSES: f64 = 62.0;
@@ -99,15 +99,16 @@ export class JetSound {
     const axialMS: f64 = cycle.airKgS / (AIR_DENSITY_KG_M3 * 0.25 * PI * diameterM * diameterM);
     const mach: f64 = Math.sqrt(tipMS * tipMS + axialMS * axialMS) / SOUND_SPEED_M_S;
     const passingRadS: f64 = this.definition[TurbofanField.FanBlades] * cycle.low.speedRadS;
-    const tonePa: f64 = FAN_TONE_PA * diameterM * Math.min(mach * mach, 1.0) * (1.0 + this.gust) * 0.5;
+    const tonePa: f64 =
+      FAN_TONE_PA * diameterM * Math.min(mach * Math.sqrt(mach), 1.0) * (1.0 + this.gust) * 0.5;
     this.fanTone.add(samples, passingRadS, tonePa);
     this.fanOvertone.add(samples, 2.0 * passingRadS, 0.35 * tonePa);
-    this.fanWakes.add(samples, (1.3 * passingRadS) / (2.0 * PI), 0.6 * tonePa);
+    this.fanWakes.add(samples, (1.3 * passingRadS) / (2.0 * PI), 0.35 * tonePa);
     this.buzzSaw.add(samples, 0.5 * BUZZ_SAW_PA * diameterM * smoothstep(1.0, 1.22, mach));
 
     const pace: f64 = cycle.high.pace();
     const coreRadS: f64 = this.definition[TurbofanField.CoreBlades] * cycle.high.speedRadS;
-    const corePa: f64 = CORE_TONE_PA * pace * pace * (1.0 - this.gust);
+    const corePa: f64 = CORE_TONE_PA * pace * Math.sqrt(pace) * (1.0 - this.gust);
     this.coreTone.add(samples, coreRadS, corePa);
     this.coreWakes.add(
       samples,
@@ -119,7 +120,7 @@ export class JetSound {
       STARTER_BLADE_PASSES * cycle.high.speedRadS,
       STARTER_PA * starterAir * Math.min(10.0 * pace, 1.0),
     );
-    this.turbineTone.add(this.jet.samples, TURBINE_BLADES * cycle.low.speedRadS, 0.25 * tonePa);
+    this.turbineTone.add(this.jet.samples, TURBINE_BLADES * cycle.low.speedRadS, 0.35 * tonePa);
   }
 
   private radiateJet(): void {

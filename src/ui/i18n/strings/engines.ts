@@ -14,6 +14,16 @@ export const engines = translations(
       v10: 'V10',
       v12: 'V12',
       v16: 'V16',
+      airliner: 'Airliner turbofan',
+      fighter: 'Fighter turbofan',
+      radial9: 'Radial nine',
+    },
+    gearbox: {
+      manual6: '6-speed manual',
+      manual5: '5-speed manual',
+      dct7: '7-speed DCT',
+      auto8: '8-speed automatic',
+      seq6: '6-speed sequential',
     },
   },
   {
@@ -29,6 +39,16 @@ export const engines = translations(
       v10: 'V10',
       v12: 'V12',
       v16: 'V16',
+      airliner: '여객기 터보팬',
+      fighter: '전투기 터보팬',
+      radial9: '성형 9기통',
+    },
+    gearbox: {
+      manual6: '6단 수동',
+      manual5: '5단 수동',
+      dct7: '7단 DCT',
+      auto8: '8단 자동',
+      seq6: '6단 시퀀셜',
     },
   },
 );

@@ -51,8 +51,8 @@ export const flat4: CarEngineDef = {
   collectorStrokes: 5.6,
   backPressureKpa: 31,
   crossover: 0.25,
-  silencerLeak: 0.08,
-  tailpipeStrokes: 7,
+  silencerLeak: 0.16,
+  tailpipeStrokes: 4,
   burnDeg: 50,
   overrunFuelS: 0.4,
 };

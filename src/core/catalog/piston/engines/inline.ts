@@ -44,8 +44,8 @@ export const inline3: CarEngineDef = {
   collectorAreaShare: 0.42,
   collectorStrokes: 6.8,
   backPressureKpa: 41,
-  silencerLeak: 0.08,
-  tailpipeStrokes: 5,
+  silencerLeak: 0.12,
+  tailpipeStrokes: 8,
   burnDeg: 52,
   overrunFuelS: 0.1,
 };
@@ -142,8 +142,8 @@ export const inline5: CarEngineDef = {
   collectorAreaShare: 0.57,
   collectorStrokes: 6.1,
   backPressureKpa: 35,
-  silencerLeak: 0.14,
-  tailpipeStrokes: 8,
+  silencerLeak: 0.2,
+  tailpipeStrokes: 3.5,
   burnDeg: 50,
   overrunFuelS: 0.4,
 };

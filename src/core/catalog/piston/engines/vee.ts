@@ -280,8 +280,8 @@ export const v12: CarEngineDef = {
   collectorStrokes: 3.6,
   backPressureKpa: 26,
   crossover: 0.1,
-  silencerLeak: 0.1,
-  tailpipeStrokes: 7,
+  silencerLeak: 0.2,
+  tailpipeStrokes: 3,
   burnDeg: 51,
   overrunFuelS: 1.4,
 };
@@ -333,9 +333,8 @@ export const v16: CarEngineDef = {
   collectorAreaShare: 0.54,
   collectorStrokes: 9.5,
   backPressureKpa: 32,
-  crossover: 0.15,
-  silencerLeak: 0.05,
-  tailpipeStrokes: 9,
+  silencerLeak: 0.02,
+  tailpipeStrokes: 7,
   burnDeg: 54,
   overrunFuelS: 0.6,
 };

@@ -1,0 +1,8 @@
+// Browsers have no secure store, so the site's own storage stands in for it.
+
+export const readSecret = async (key: string): Promise<string | null> => localStorage.getItem(key);
+
+export const keepSecret = async (key: string, value: string): Promise<void> =>
+  localStorage.setItem(key, value);
+
+export const forgetSecret = async (key: string): Promise<void> => localStorage.removeItem(key);

@@ -1,0 +1,15 @@
+export type Ownership = 'purchased' | 'family' | 'none';
+
+/** The app's own view of a store's billing. Every call rejects when the store cannot be reached. */
+export interface Store {
+  /** As the store formats it. */
+  getPrice(): Promise<string>;
+  buy(): Promise<Ownership | 'cancelled' | 'pending'>;
+  restore(): Promise<Ownership>;
+  entitlement(): Promise<Ownership>;
+  /** Only the stand-in has this. It charges nothing, and behaves as it is told. */
+  demo?: { behave(how: DemoBehaviour): void };
+}
+
+export const DEMO_BEHAVIOURS = ['succeed', 'fail', 'stall'] as const;
+export type DemoBehaviour = (typeof DEMO_BEHAVIOURS)[number];

@@ -1,0 +1,1 @@
+export { LookScreen as default } from '@/components/garage/look-screen';

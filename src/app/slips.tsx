@@ -1,0 +1,1 @@
+export { SlipsScreen as default } from '@/components/slips/slips-screen';

@@ -1,0 +1,29 @@
+import { CircleGeometry, Mesh, ShaderMaterial } from 'three';
+
+import type { Framing } from './model';
+
+const FLOOR = new ShaderMaterial({
+  transparent: true,
+  depthWrite: false,
+  vertexShader: /* glsl */ `
+    varying vec2 spot;
+    void main() {
+      spot = position.xz;
+      gl_Position = projectionMatrix * modelViewMatrix * vec4(position, 1.0);
+    }`,
+  fragmentShader: /* glsl */ `
+    varying vec2 spot;
+    void main() {
+      float shadow = smoothstep(0.62, 0.1, length(spot * vec2(1.7, 1.0)));
+      gl_FragColor = vec4(vec3(0.17, 0.19, 0.22) * (1.0 - shadow), max(0.7 * smoothstep(1.0, 0.2, length(spot)), 0.9 * shadow));
+    }`,
+});
+
+/** A pool of light under the engine, with its contact shadow. */
+export function floorUnder({ centre, floorY, halfWidth }: Framing): Mesh {
+  const floor = new Mesh(new CircleGeometry(1, 24).rotateX(-Math.PI / 2), FLOOR);
+  floor.position.copy(centre).setY(floorY);
+  floor.scale.setScalar(1.35 * halfWidth);
+  floor.renderOrder = -1;
+  return floor;
+}

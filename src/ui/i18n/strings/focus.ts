@@ -1,0 +1,36 @@
+import { translations } from '../translations';
+
+export const focus = translations(
+  {
+    title: 'Focus',
+    tab: { combustion: 'Combustion', exhaust: 'Exhaust', strobe: 'STROBE' },
+    freeze: 'Freeze',
+    phase: 'Phase',
+    hold: 'Hold speed',
+    pressure: 'Cylinder 1, {{unit}}, against crank angle',
+    stroke: { intake: 'Intake', compression: 'Compression', power: 'Power', exhaust: 'Exhaust' },
+    alongPipe: 'Wave along the header, {{unit}}',
+    atValve: 'At the valve, {{unit}}, against crank angle',
+    valve: 'Valve',
+    collector: 'Far end',
+    velocity: 'Jet speed',
+    shockCells: 'Shock cell spacing',
+    noShocks: 'None below 1.89',
+  },
+  {
+    title: '포커스',
+    tab: { combustion: '연소', exhaust: '배기', strobe: '스트로브' },
+    freeze: '정지 화면',
+    phase: '위상',
+    hold: '회전수 고정',
+    pressure: '크랭크각에 따른 1번 실린더 압력, {{unit}}',
+    stroke: { intake: '흡입', compression: '압축', power: '폭발', exhaust: '배기' },
+    alongPipe: '배기관을 따라가는 압력파, {{unit}}',
+    atValve: '크랭크각에 따른 밸브 쪽 압력, {{unit}}',
+    valve: '밸브',
+    collector: '관 끝',
+    velocity: '제트 속도',
+    shockCells: '충격파 간격',
+    noShocks: '1.89 이하에서는 없음',
+  },
+);
