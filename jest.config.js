@@ -3,6 +3,7 @@ const UNTRANSPILED = [
   'fast-check',
   'pure-rand',
   'commander',
+  'cookie',
   'vlq',
   'lucide',
   'jose',

@@ -10,9 +10,17 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   reporter: 'list',
   use: { ...contextOptions, launchOptions },
-  webServer: {
-    command: `tsx e2e/support/serve.mts ${APP_PORT}`,
-    port: APP_PORT,
-    reuseExistingServer: !process.env.CI,
-  },
+  webServer: [
+    {
+      command: `tsx e2e/support/serve.mts ${APP_PORT}`,
+      port: APP_PORT,
+      reuseExistingServer: !process.env.CI,
+    },
+    {
+      command: 'tsx scripts/dev/server.mts',
+      port: 8791,
+      env: { DATABASE_FILE: ':memory:', DATABASE_URL: '', PORT: '8791' },
+      reuseExistingServer: !process.env.CI,
+    },
+  ],
 });

@@ -3,6 +3,12 @@ import type { CDPSession, Locator, Page } from '@playwright/test';
 import type { Settings } from '@/core/settings/settings';
 import { RunPhase, Snap } from '@/core/sim/blocks/snapshot/common';
 
+/** Records for a device that owns Pro. */
+export const PRO = {
+  entitlement: { pro: true, source: 'purchase', verifiedAt: '2027-01-01T00:00:00.000Z' },
+  'stand-in-store-account': 'purchased',
+};
+
 export interface Point {
   x: number;
   y: number;
@@ -10,17 +16,21 @@ export interface Point {
 
 /** Listens in on the page from outside, so that the app carries no test hooks. */
 const PROBE = `
-  window.probe = { snapshot: [], snapshots: 0, commits: 0, vibrations: [] };
+  window.probe = { snapshot: [], snapshots: 0, commits: 0, vibrations: [], forced: {} };
   window.AudioWorkletNode = class extends AudioWorkletNode {
     constructor(context, ...rest) {
       super(context, ...rest);
       probe.context = context;
       probe.analyser = new AnalyserNode(context, { fftSize: 16384 });
       this.connect(probe.analyser);
-      this.port.addEventListener('message', ({ data }) => { probe.snapshot = data.snapshot; probe.snapshots++; });
+      this.port.addEventListener('message', ({ data }) => { probe.snapshot = Object.assign(data.snapshot, probe.forced); probe.contextTimeS = data.contextTimeS; probe.snapshots++; });
     }
   };
-  navigator.vibrate = (pattern) => probe.vibrations.push({ atMs: performance.now(), pattern }) > 0;
+  navigator.vibrate = (pattern) => {
+    const { contextTime, performanceTime } = probe.context.getOutputTimestamp();
+    const heardS = probe.snapshot[${Snap.TimeS}] + contextTime + (performance.now() - performanceTime) / 1000 - probe.contextTimeS;
+    return probe.vibrations.push({ heardS, pattern }) > 0;
+  };
   window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
     supportsFiber: true, renderers: new Map(), inject: () => 1, onCommitFiberRoot: () => probe.commits++, onCommitFiberUnmount() {},
   };
@@ -94,9 +104,29 @@ export class App {
     }`);
   }
 
-  async startEngine() {
+  async startEngine({ skip = false } = {}) {
     await this.tap(this.page.getByTestId('start'));
+    if (skip) await this.page.getByTestId('skip').click();
     await this.until(Snap.Phase, `=== ${RunPhase.Running}`, 90);
+  }
+
+  /** Slides a lever forwards by a share of its box's height, and lets go. */
+  async push(lever: string, share: number) {
+    const target = this.page.getByTestId(lever);
+    await this.touch(0, await this.pointOf(target));
+    await this.slide(0, await this.pointOf(target, 0.5, 0.5 - share));
+    await this.lift(0);
+  }
+
+  /** What the app has stored under keys that begin so. */
+  stored(prefix: string): Promise<any[]> {
+    return this.page.evaluate(
+      (start) =>
+        Object.entries(localStorage)
+          .filter(([key]) => key.startsWith(start))
+          .map(([, text]) => JSON.parse(text).data),
+      prefix,
+    );
   }
 
   /** A point of an element, as shares of its width and height. */

@@ -48,11 +48,11 @@ export class AirlinerParts {
     const { ink, panel } = this;
     const { n1, n1Command, n1Rated } = panel.gauges;
     return this.dial('n1', 'N1', speed, LIMITS.n1, () => true, {
-      face: (pen) => ticks(pen, speed, series(10, 100, 10), RADIUS - 6, RADIUS, ink.normal, 1.6),
       live: (pen) => {
+        ticks(pen, speed, series(10, 100, 10), RADIUS - 6, RADIUS, ink.normal, 1.6);
         numerals(pen, speed, series(0, 100, 20), RADIUS - 15, 11, ink.normal, 10);
         if (!panel.powered) return;
-        pen.text(n1Rated.digits, 62, -46, 14, ink.green, { align: 1 });
+        pen.text(n1Rated.digits, 62, -48, 14, ink.green, { align: 1 });
         pen.ray(RADIUS, RADIUS + 8, speed(n1Rated.value + 2.5), ink.amber, 2);
         pen.at(0, 0, () => pen.shape('M0-55V-60L-4.5-68M0-60L4.5-68', ink.green, 1.8), speed(n1Rated.value));
         if (!panel.running) return;
@@ -194,10 +194,9 @@ export class AirlinerParts {
             scale(gauge.value),
             gauge.level === 'normal' ? ink.sector : `${ink[gauge.level]}A0`,
           );
-        if (name === 'n1') extra.face?.(pen);
         extra.live?.(pen);
         if (reads()) pen.ray(0, RADIUS, scale(gauge.value), ink[gauge.level], 2.8);
-        this.box(pen, name, reads() ? gauge.digits : '', 31, -20, 70, 21);
+        this.box(pen, name, reads() ? gauge.digits : '', 31, -23, 70, 21);
       },
     };
   }

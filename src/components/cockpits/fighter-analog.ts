@@ -141,7 +141,7 @@ function counter({ gauges: { fuelFlow } }: FighterInstruments, night: boolean): 
       ),
     glass: (pen) =>
       pen.rect(-80, -23, 160, 46, {
-        colors: ['#000E', '#0000', '#0000', '#000E'],
+        colors: ['#000000EE', '#00000000', '#00000000', '#000000EE'],
         stops: [0, 0.25, 0.75, 1],
         from: [0, -23],
         to: [0, 23],

@@ -126,7 +126,7 @@ export function vintageDesign(panel: VintageInstruments, night: boolean): Design
     (pen) => {
       marks(pen, 'manifold', 87, 1, 5);
       numerals(pen, scaleOf('manifold'), series(10, 50, 5), 59, 18, ink, 1, PERIOD.font);
-      pen.text('MANIFOLD', 0, -27, 11, ink, PERIOD);
+      pen.text('MANIFOLD', 0, -22, 10, ink, PERIOD);
       pen.text('IN. HG.', 0, 27, 11, ink, PERIOD);
     },
     (pen) => point(pen, 'manifold', 1),

@@ -54,6 +54,7 @@ export function SkipButton({ box: place }: { box: Box }): ReactElement | false {
   return (
     canSkip && (
       <Button
+        testID="skip"
         label={t('controls.skip')}
         style={[{ position: 'absolute', paddingHorizontal: 0 }, place]}
         onPress={() => liveRun.press(Control.SkipPresses)}

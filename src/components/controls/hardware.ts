@@ -43,7 +43,7 @@ export function pedal({ width, height }: Box, tall: boolean): Hardware {
   return {
     root: new Group().add(pad),
     pose(travel) {
-      pad.rotation.set(-0.25 - 0.55 * travel, -0.16, 0);
+      pad.rotation.set(-0.1 - 0.55 * travel, -0.16, 0);
       pad.position.y = restY + 0.06 * height * travel;
       pad.scale.setScalar(1 - 0.1 * travel);
     },

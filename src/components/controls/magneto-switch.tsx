@@ -46,8 +46,8 @@ export function MagnetoSwitch({ box }: { box: Box }): ReactElement {
       {MAGNETO_POSITIONS.map((name, i) => (
         <Placard
           key={name}
-          x={box.width / 2 + [-0.46, -0.17, 0.17, 0.52][i] * box.height}
-          y={box.height * (i % 3 === 0 ? 0.38 : 0.2)}
+          x={box.width / 2 + [-0.4, -0.15, 0.13, 0.42][i] * box.height}
+          y={box.height * (i % 3 === 0 ? 0.3 : 0.17)}
         >
           {name}
         </Placard>

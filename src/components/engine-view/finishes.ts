@@ -24,7 +24,7 @@ export function finish(parameters: MeshStandardMaterialParameters): MeshStandard
       .replace(
         '#include <lights_fragment_maps>',
         `radiance += studio(reflect(-geometryViewDir, geometryNormal), material.roughness);
-       iblIrradiance += 2.4 * studio(geometryNormal, 1.0);`,
+       irradiance += 2.4 * studio(geometryNormal, 1.0);`,
       );
   };
   return material;

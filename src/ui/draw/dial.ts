@@ -47,7 +47,7 @@ export function band(
 }
 
 export function screw(pen: Pen, x: number, y: number, radius: number, night: boolean): void {
-  pen.circle(x + 0.6, y + 1, radius + 0.8, '#0009');
+  pen.circle(x + 0.6, y + 1, radius + 0.8, '#00000099');
   pen.circle(x, y, radius, {
     colors: night ? ['#33363A', '#0C0D0E'] : ['#8A8F96', '#24272B'],
     from: [x - radius / 3, y - radius / 3],
@@ -58,7 +58,7 @@ export function screw(pen: Pen, x: number, y: number, radius: number, night: boo
 
 /** A bezel lit from the upper left, and the face sunk behind it. */
 export function bezel(pen: Pen, [light, dark]: readonly string[], face: string): void {
-  pen.circle(1, 3, 101, { colors: ['#000C', '#0000'], stops: [0.93, 1], from: [1, 3], to: 101 });
+  pen.circle(1, 3, 101, { colors: ['#000000CC', '#00000000'], stops: [0.93, 1], from: [1, 3], to: 101 });
   pen.circle(0, 0, 97, {
     colors: [light, dark, dark, light],
     stops: [0, 0.45, 0.8, 1.4].map((stop) => Math.min(stop, 1)),

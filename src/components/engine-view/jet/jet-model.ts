@@ -171,8 +171,8 @@ export class JetModel extends Model {
     const burnerC = snapshot[STATION_READINGS + 2 * Station.BurnerExit + 1] - 273;
     glow(this.burner.color, snapshot[TurbofanSnap.Lit] * (520 + burnerC / 2)).addScalar(0.03);
     glow(this.flameHolders.color, heat > 0.01 ? 850 + 400 * heat : 0).addScalar(0.06);
-    glow(this.finishes.header.emissive, 500 + 130 * heat);
-    this.flame.intensity = 16 * heat;
+    glow(this.finishes.header.emissive, 500 + 22 * heat);
+    this.flame.intensity = 9 * heat;
     this.plume.follow(snapshot, aheadS);
     this.openNozzle(snapshot[TurbofanSnap.NozzleDiameterM] / 2);
     return fanRad + this.high.rotation.z + snapshot[TurbofanSnap.NozzleOpen];

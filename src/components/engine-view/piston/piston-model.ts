@@ -17,6 +17,7 @@ import { CROWN, deckHeight, type Linkage, linkageOf, slide } from './linkage';
 import { crankshaft, piston, rod, valve } from './moving-parts';
 
 const FLAME = new Color(1.5, 0.42, 0.05);
+const OUT_OF_SIGHT = 1e6;
 const VALVE_LIFT = 0.13;
 export const VALVE_OFFSET = 0.27;
 
@@ -59,7 +60,7 @@ export abstract class PistonModel extends Model {
         blending: AdditiveBlending,
         depthWrite: false,
         premultipliedAlpha: true,
-        opacity: 0.85,
+        opacity: 0.7,
       }),
     );
     this.flames = this.copies(post(0.505, 1, 16).translate(0, 0.5, 0), fire, cylinders);
@@ -93,7 +94,7 @@ export abstract class PistonModel extends Model {
       const burn = Math.sqrt(
         Math.max(snapshot[at + CylinderSnap.BurnRate], seen * snapshot[at + CylinderSnap.CycleHeat], 0),
       );
-      this.flames.put(i, axisRad, x * crown, y * crown, z, burn > 0.02 ? deck - crown : 0);
+      this.flames.put(i, axisRad, x * crown, y * crown, burn > 0.1 ? z : OUT_OF_SIGHT, deck - crown);
       this.flames.setColorAt(i, this.tint.copy(FLAME).multiplyScalar(burn));
       wallC += snapshot[at + CylinderSnap.HeaderWallC] / stations.length;
     }
