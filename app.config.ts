@@ -2,6 +2,13 @@ import type { ExpoConfig } from 'expo/config';
 
 const GROUND = '#0B0D10';
 
+const CRASHLYTICS: ExpoConfig['plugins'] = [
+  ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+  '@react-native-firebase/crashlytics',
+  ['expo-build-properties', { ios: { useFrameworks: 'static' } }],
+  './plugins/with-firebase-start',
+];
+
 const config: ExpoConfig = {
   name: 'Engine Physics',
   slug: 'engine-physics-simulator',
@@ -10,11 +17,26 @@ const config: ExpoConfig = {
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   backgroundColor: GROUND,
-  ios: { bundleIdentifier: 'com.enginephysics.simulator', supportsTablet: true },
-  android: { package: 'com.enginephysics.simulator' },
-  web: { bundler: 'metro', output: 'single', themeColor: GROUND },
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: 'com.enginephysics.simulator',
+    supportsTablet: true,
+    googleServicesFile: process.env.GOOGLE_SERVICES_PLIST,
+    infoPlist: { CADisableMinimumFrameDurationOnPhone: true },
+  },
+  android: {
+    package: 'com.enginephysics.simulator',
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
+    adaptiveIcon: { foregroundImage: './assets/icon.png', backgroundColor: GROUND },
+    blockedPermissions: ['android.permission.RECORD_AUDIO'],
+  },
+  web: { bundler: 'metro', output: 'single', themeColor: GROUND, favicon: './assets/icon.png' },
   plugins: [
-    'expo-router',
+    // Every screen is in the one bundle, so that each opens after the connection has gone.
+    ['expo-router', { asyncRoutes: false }],
+    ['expo-splash-screen', { image: './assets/icon.png', imageWidth: 220, backgroundColor: GROUND }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ...(process.env.EXPO_PUBLIC_CRASHLYTICS === 'on' ? CRASHLYTICS : []),
     ['expo-localization', { supportedLocales: ['en', 'ko'] }],
     [
       'react-native-audio-api',

@@ -21,6 +21,11 @@ module.exports = defineConfig([
   globalIgnores(['build', 'dist', 'public', 'gallery', 'ios', 'android', '.expo', '**/generated']),
   expo,
   {
+    files: ['**/*.mts'],
+    languageOptions: { parser: require('@typescript-eslint/parser') },
+    rules: { 'no-undef': 'off' },
+  },
+  {
     settings: { 'import/resolver': { typescript: true } },
     rules: {
       // The type checker already covers these, and they are the slowest rules.
@@ -32,7 +37,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['*.js', 'scripts/**/*.{mjs,mts,ts}', 'modules/**/*.js', ...TESTS],
+    files: ['*.js', 'scripts/**/*.{mjs,mts,ts}', '{modules,plugins}/**/*.js', ...TESTS],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },
   {

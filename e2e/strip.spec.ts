@@ -24,7 +24,7 @@ test('acceptance 7: of two valid runs the ghost is the faster, until that is del
   app,
   page,
 }) => {
-  const timeOf = (slip: string, lane: number) => /E\.T\. ([\d.]+) ([\d.-]+)/.exec(slip)![lane];
+  const timeOf = (slip: string, lane: number) => /E\.T\. (\d+\.\d+) (\d+\.\d+|--)/.exec(slip)![lane];
   const again = async (shiftRpm: number) => {
     await page.getByRole('button', { name: 'Again' }).click();
     await page.getByRole('dialog').waitFor({ state: 'hidden' });

@@ -20,6 +20,11 @@ export const STEPS = {
     inputs: ['build/kernel.wasm', 'src/core/catalog', 'src/core/run', 'src/core/drag'],
     outputs: ['generated/figures.json'],
   },
+  app: {
+    needs: ['web', 'cli'],
+    inputs: ['src', 'assets', 'app.config.ts', 'package-lock.json'],
+    outputs: ['dist/web/index.html'],
+  },
   cli: {
     needs: ['figures'],
     inputs: [
@@ -27,6 +32,7 @@ export const STEPS = {
       'build/kernel.wasm',
       'src/core',
       'src/api/cli',
+      'src/api/server/web-app.ts',
       'src/api/engine/node.ts',
     ],
     outputs: ['dist/cli.mjs', 'dist/kernel.wasm'],

@@ -14,10 +14,7 @@ import {
 import { pistonDyno } from '@/core/run/piston-dyno';
 import type { RigFactory } from '@/core/run/rig';
 
-const percent = (share: number, digits = 1): string =>
-  `${share < 0 ? '−' : '+'}${Math.abs(100 * share).toFixed(digits)}%`;
-const table = (heads: string[], rows: string[][]): string =>
-  [heads, heads.map(() => '---'), ...rows].map((cells) => `| ${cells.join(' | ')} |`).join('\n');
+import { percent, table } from './table';
 
 function compare(value: number, rpm: number, reference: ReferencePeak): string[] {
   const credit = reference.source ? `[source](${reference.source})` : 'unconfirmed';

@@ -2,9 +2,16 @@ import { writeFileSync } from 'node:fs';
 
 import { loadRigFactory } from '@/api/engine/node';
 
+import aircraft from './aircraft';
 import engines from './engines';
+import strip from './strip';
 
-writeFileSync(
-  'docs/validation.md',
-  `# Validation\n\n\`npm run validate\` writes this page from the compiled kernel.\n\n${engines(loadRigFactory('build/kernel.wasm'))}\n`,
-);
+const createRig = loadRigFactory('build/kernel.wasm');
+const sections = [
+  '# Validation',
+  '`npm run validate` writes this page from the compiled kernel.',
+  engines(createRig),
+  aircraft(createRig),
+  strip(),
+];
+writeFileSync('docs/validation.md', `${sections.join('\n\n')}\n`);

@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
 import { Command, Option } from 'commander';
@@ -123,6 +124,7 @@ program
   .action(async ({ port }: { port: string }) => {
     const { serveWebApp } = await import('@/api/server/web-app');
     const folder = fileURLToPath(new URL('web', import.meta.url));
+    if (!existsSync(folder)) throw new InputError('the app is not built here: use npm start, or name a verb');
     const address = await serveWebApp(folder, numberOption('--port', port, 0, 65_535)).catch(
       (error: Error) => {
         throw new InputError(error.message);

@@ -13,7 +13,10 @@ const OUTPUT_LATENCY_S = 0.02;
 // Worklets capture these functions, never the module, which would write into the main runtime.
 const { render, setControl: setNative, addToControl: addNative } = EngineKernel;
 const snapshot = new Float64Array(SNAPSHOT_LENGTH);
+/** Snapshots come with each audio buffer. Between them the clock runs on, but no further than this. */
+const LONGEST_GAP_S = 0.05;
 let context: AudioContext | undefined;
+let arrivedAtMs = 0;
 
 function connect(): AudioContext {
   const audio = new AudioContext({ sampleRate: SAMPLE_RATE_HZ });
@@ -29,10 +32,15 @@ function connect(): AudioContext {
 export const engineHost: EngineHost = {
   load: async (definition, controls) => EngineKernel.load(definition.buffer, controls.buffer),
   readSnapshot() {
+    const beforeS = snapshot[Snap.TimeS];
     if (!EngineKernel.readSnapshot(snapshot.buffer)) snapshot[Snap.Fault] = 1;
+    if (snapshot[Snap.TimeS] !== beforeS) arrivedAtMs = performance.now();
     return snapshot;
   },
-  heardTimeS: () => snapshot[Snap.TimeS] - OUTPUT_LATENCY_S,
+  heardTimeS: () =>
+    snapshot[Snap.TimeS] +
+    Math.min((performance.now() - arrivedAtMs) / 1000, LONGEST_GAP_S) -
+    OUTPUT_LATENCY_S,
   async resume() {
     // expo-audio owns the audio mode, so the stream's own management must be off.
     AudioManager.disableSessionManagement();

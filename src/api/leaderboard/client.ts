@@ -41,16 +41,22 @@ export class LeaderboardClient {
 
   private async call(path: string, body?: object): Promise<unknown> {
     const token = this.token();
-    const response = await fetch(this.address.replace(/\/$/, '') + path, {
-      method: body ? 'POST' : 'GET',
-      headers: {
-        ...(body && { 'content-type': 'application/json' }),
-        ...(token && { authorization: `Bearer ${token}` }),
-      },
-      body: body && JSON.stringify(body),
-      signal: AbortSignal.timeout(this.timeoutMs),
-    });
-    if (!response.ok) throw new HttpError(response.status);
-    return response.json();
+    const abort = new AbortController();
+    const timer = setTimeout(() => abort.abort(), this.timeoutMs);
+    try {
+      const response = await fetch(this.address.replace(/\/$/, '') + path, {
+        method: body ? 'POST' : 'GET',
+        headers: {
+          ...(body && { 'content-type': 'application/json' }),
+          ...(token && { authorization: `Bearer ${token}` }),
+        },
+        body: body && JSON.stringify(body),
+        signal: abort.signal,
+      });
+      if (!response.ok) throw new HttpError(response.status);
+      return await response.json();
+    } finally {
+      clearTimeout(timer);
+    }
   }
 }

@@ -3,7 +3,7 @@ import type { Store } from './types';
 
 /** Null where Pro is not sold. The bundler drops the branch that is not taken, and the stand-in with it. */
 export const store: Store | null =
-  // eslint-disable-next-line @typescript-eslint/no-require-imports
   process.env.EXPO_PUBLIC_STORE === 'demo'
-    ? (require('./demo-store') as typeof import('./demo-store')).demoStore
+    ? // eslint-disable-next-line @typescript-eslint/no-require-imports
+      (require('./demo-store') as typeof import('./demo-store')).demoStore
     : deviceStore;

@@ -24,12 +24,12 @@ test('a run that was acknowledged is still there after the server is killed', as
     })
     .execute();
   await db.destroy();
-  const session = async <Result>(use: (client: LeaderboardClient) => Promise<Result>) => {
+  const session = async <Result>(ask: (client: LeaderboardClient) => Promise<Result>) => {
     const server = spawn(process.execPath, ['--import', 'tsx', 'src/api/server/main.ts'], {
       env: { PORT: '0', DATABASE_FILE: file, NODE_ENV: 'test' },
     });
     const [greeting] = await once(server.stdout, 'data');
-    return use(new LeaderboardClient(/http\S+/.exec(String(greeting))![0], () => 'token')).finally(
+    return ask(new LeaderboardClient(/http\S+/.exec(String(greeting))![0], () => 'token')).finally(
       () => server.kill('SIGKILL') && once(server, 'exit'),
     );
   };

@@ -64,7 +64,8 @@ export function useHardware(
   variant?: unknown,
 ): void {
   const bench = use(BenchContext)!;
-  const [make, pose] = [useEffectEvent(build), useEffectEvent(read)];
+  const make = useEffectEvent(build);
+  const pose = useEffectEvent(read);
   const { left, top, width, height } = box;
   useEffect(
     () => bench.mount(make(), { left, top, width, height }, (snapshot) => pose(snapshot)),

@@ -35,7 +35,7 @@ export function pedal({ width, height }: Box, tall: boolean): Hardware {
     ),
   );
   const pad = group(
-    [FINISHES.machined, slab(across, down, 9, 4.4)],
+    [FINISHES.forged, slab(across, down, 9, 4.4)],
     [FINISHES.rubber, ...studs],
     [FINISHES.cast, slab(11, 0.9 * height - down / 2, 8).translate(0, 0.45 * height - down / 4, -9)],
   );

@@ -29,6 +29,7 @@ export class FrameScheduler {
   private readonly heldTouches = new Set<unknown>();
   private readonly pacer = new Pacer();
   private readonly conditions: FrameConditions = { setting: 'auto', lowPower: false, sinceTouchS: 0 };
+  private announcedHz = 0;
   private waiting = false;
   private touched = true;
   private touchedAtMs = 0;
@@ -39,6 +40,7 @@ export class FrameScheduler {
   constructor(
     private readonly run: Run,
     private readonly nextFrame: FrameSource,
+    private readonly onRateChange?: (hertz: number) => void,
   ) {}
 
   /** The rate that the policy allows at present. */
@@ -77,6 +79,7 @@ export class FrameScheduler {
     if (this.touched || this.heldTouches.size > 0) this.touchedAtMs = nowMs;
     this.touched = false;
     this.conditions.sinceTouchS = (nowMs - this.touchedAtMs) / 1000;
+    if (this.allowedHz !== this.announcedHz) this.onRateChange?.((this.announcedHz = this.allowedHz));
     if (!this.pacer.admits(nowMs, this.allowedHz) || this.draw(nowMs) || this.heldTouches.size > 0)
       this.request();
   };

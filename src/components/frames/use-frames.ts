@@ -1,11 +1,16 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
+import { preferRefreshRate } from '@/api/device/refresh-rate';
 import { liveRun } from '@/api/engine';
 
 import { type Drawer, FrameScheduler } from './scheduler';
 
-export const frames = new FrameScheduler(liveRun, (callback) => requestAnimationFrame(callback));
+export const frames = new FrameScheduler(
+  liveRun,
+  (callback) => requestAnimationFrame(callback),
+  preferRefreshRate,
+);
 
 liveRun.on('snapshot', () => frames.request());
 

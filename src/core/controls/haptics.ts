@@ -20,6 +20,8 @@ const PULSES: Partial<Record<EventKind, Pulse>> = {
 const EARLY_S = 0.004;
 /** A pulse later than this would no longer seem to belong to its sound. */
 const STALE_S = 0.1;
+/** A grind or a stall is still worth telling of after a stutter. */
+const STALE_WARNING_S = 1;
 const LEAST_GAP_S = 0.06;
 const HUM_GAP_S = 0.11;
 /** The engine's own shake is not played below this. */
@@ -40,7 +42,8 @@ export class HapticTimer {
   due(heardS: number, snapshot: Float64Array): Pulse | undefined {
     while (this.waiting.length > 0 && this.waiting[0].timeS <= heardS + EARLY_S) {
       const { pulse, timeS } = this.waiting.shift()!;
-      if (heardS - timeS > STALE_S || (pulse === 'light' && heardS - this.pulsedAtS < LEAST_GAP_S)) continue;
+      const staleS = pulse === 'rasp' || pulse === 'heavy' ? STALE_WARNING_S : STALE_S;
+      if (heardS - timeS > staleS || (pulse === 'light' && heardS - this.pulsedAtS < LEAST_GAP_S)) continue;
       this.pulsedAtS = heardS;
       return pulse;
     }

@@ -20,6 +20,7 @@ export const oilLagS = (snapshot: Float64Array): number => (snapshot[Snap.OilC] 
 export class Instruments<Name extends string> {
   readonly gauges: Record<Name, Gauge>;
   timeS = 0;
+  private atRest = false;
   private readonly all: Gauge[];
 
   constructor(specs: Record<Name, GaugeSpec>) {
@@ -30,11 +31,12 @@ export class Instruments<Name extends string> {
 
   update(snapshot: Float64Array): void {
     this.timeS = snapshot[Snap.TimeS];
+    this.atRest = snapshot[Snap.AtRest] === 1;
     for (const gauge of this.all) gauge.update(snapshot, this.timeS);
   }
 
-  /** Changes whenever anything that the panel shows has. */
+  /** Changes whenever anything that the panel shows has. An engine at rest cools too slowly to be worth more than its digits. */
   signature(): string {
-    return this.all.map(({ value }) => Math.round(20 * value)).join();
+    return this.all.map(({ value, digits }) => (this.atRest ? digits : Math.round(100 * value))).join();
   }
 }
