@@ -43,6 +43,7 @@ module.exports = {
       displayName: platform,
       preset: `jest-expo/${platform}`,
       resolver: 'react-native-reanimated/jest/resolver',
+      transform: { '\\.mjs$': 'babel-jest' },
       setupFiles: ['<rootDir>/test/phone-setup.js'],
       testMatch: ['**/*.test.tsx'],
     })),
