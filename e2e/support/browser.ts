@@ -8,6 +8,11 @@ export const launchOptions = {
     '--disable-background-networking',
     '--disable-component-update',
     '--disable-sync',
+    // WebGL and compositing are both done in software, but off the page's thread, as a graphics card would do them.
+    '--use-gl=angle',
+    '--use-angle=swiftshader',
+    '--enable-gpu',
+    '--ignore-gpu-blocklist',
     '--enable-unsafe-swiftshader',
   ],
 };

@@ -16,7 +16,11 @@ let loads = 0;
 let snapshotContextTimeS = 0;
 
 function audioContext(): AudioContext {
-  return (context ??= new AudioContext({ sampleRate: SAMPLE_RATE_HZ, latencyHint: 'interactive' }));
+  if (context) return context;
+  context = new AudioContext({ sampleRate: SAMPLE_RATE_HZ, latencyHint: 'interactive' });
+  // Where autoplay is allowed, it would otherwise run before anything had asked for it.
+  void context.suspend();
+  return context;
 }
 
 function send(message: ToWorklet): void {
@@ -45,12 +49,16 @@ async function connect(): Promise<void> {
   send({ type: 'wasm', bytes });
 }
 
+/** Fetches the kernel and starts its worklet, once. After a failure, the next call tries again. */
+export const connected = (): Promise<void> =>
+  (connection ??= connect().catch((error: unknown) => {
+    connection = undefined;
+    throw error;
+  }));
+
 export const engineHost: EngineHost = {
   async load(definition, controls) {
-    await (connection ??= connect().catch((error: unknown) => {
-      connection = undefined;
-      throw error;
-    }));
+    await connected();
     const load = ++loads;
     await new Promise<void>((resolve) => {
       awaitedLoads.set(load, resolve);

@@ -36,8 +36,9 @@ export function Pedal({ name, box }: { name: keyof typeof PEDALS; box: Box }): R
   const [easing, setEasing] = useState(false);
   const move = (to: number): void => {
     'worklet';
-    travel.set(Math.min(Math.max(to, 0), 1));
-    setControl(control, travel.get());
+    const within = Math.min(Math.max(to, 0), 1);
+    travel.set(within);
+    setControl(control, within);
   };
   const pan = usePanGesture({
     minDistance: 0,
@@ -77,10 +78,11 @@ export function Pedal({ name, box }: { name: keyof typeof PEDALS; box: Box }): R
     (snapshot) => [Math.max(travel.get(), name === 'clutch' ? snapshot[DriveSnap.Clutch] : 0)],
   );
   const step = (direction: number): void => {
+    const to = Math.min(Math.max(travel.get() + 0.1 * direction, 0), 1);
     holding(name, true);
-    move(travel.get() + 0.1 * direction);
+    move(to);
     holding(name, false);
-    setRested(travel.get());
+    setRested(to);
   };
   return (
     <SliderArea
