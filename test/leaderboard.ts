@@ -6,7 +6,7 @@ import { createLocalJWKSet, exportJWK, generateKeyPair, SignJWT } from 'jose';
 import { openDatabase } from '@/api/server/database';
 import { buildServer, type ServerOptions } from '@/api/server/leaderboard';
 
-export const PROVIDER = { issuer: 'https://issuer.example', audience: 'engine-physics' };
+const PROVIDER = { issuer: 'https://issuer.example', audience: 'engine-physics' };
 
 export const aRun = (changes = {}) => ({
   id: randomUUID(),

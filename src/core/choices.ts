@@ -11,7 +11,6 @@ export const LISTEN_POSITIONS = ['driver', 'bay', 'front', 'exhaust', 'mic'] as 
 export type ListenPosition = (typeof LISTEN_POSITIONS)[number];
 
 export const MAGNETO_POSITIONS = ['OFF', 'L', 'R', 'BOTH'] as const;
-export type MagnetoPosition = (typeof MAGNETO_POSITIONS)[number];
 
 /** These follow `DragEvent.None`, so a name's value is its index plus one. */
 export const DRAG_EVENTS = ['quarter', '0-100'] as const;

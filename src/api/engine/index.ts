@@ -1,6 +1,6 @@
 import { addToControl, engineHost, setControl } from './host';
 import { LiveRun } from './live-run';
 
-export { addToControl, engineHost, setControl };
+export { engineHost, setControl };
 
 export const liveRun = new LiveRun(engineHost, setControl, addToControl);

@@ -8,7 +8,7 @@ import type { Database, Tables } from './database';
 import { Refusal } from './refusal';
 
 /** Perfect launches and shifts gain a few per cent on the factory driver. Nothing gains this much. */
-export const FLOOR_SHARE = 0.85;
+const FLOOR_SHARE = 0.85;
 const FASTEST_TRAP_SHARE = 1.1;
 
 const boardOf = ({ engineId, event }: Pick<BoardQuery, 'engineId' | 'event'>): string =>

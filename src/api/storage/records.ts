@@ -11,11 +11,7 @@ export interface RecordFormat<Value> {
 
 const envelope = z.object({ v: z.int(), data: z.unknown() });
 
-export const DAMAGED_PREFIX = 'damaged/';
-
-export function encodeRecord(format: RecordFormat<unknown>, data: unknown): string {
-  return JSON.stringify({ v: format.version, data });
-}
+const DAMAGED_PREFIX = 'damaged/';
 
 /** Moves a damaged record to a key of its own. If that fails, the record stays where it is. */
 async function setAside(key: string, text: string): Promise<void> {
@@ -53,5 +49,5 @@ export async function readRecord<Value>(
 }
 
 export function writeRecord(key: string, format: RecordFormat<unknown>, data: unknown): Promise<void> {
-  return AsyncStorage.setItem(key, encodeRecord(format, data));
+  return AsyncStorage.setItem(key, JSON.stringify({ v: format.version, data }));
 }

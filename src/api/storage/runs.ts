@@ -20,7 +20,7 @@ export const useRuns = create<{ runs: Run[] }>(() => ({ runs: [] }));
 
 const change = (next: (runs: Run[]) => Run[]): void => useRuns.setState(({ runs }) => ({ runs: next(runs) }));
 
-export const findRun = (id: string): Run | undefined => useRuns.getState().runs.find((run) => run.id === id);
+const findRun = (id: string): Run | undefined => useRuns.getState().runs.find((run) => run.id === id);
 
 export async function loadRuns(): Promise<void> {
   const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(runKey('')));

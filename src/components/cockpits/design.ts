@@ -24,7 +24,7 @@ export interface Part extends Size {
 
 export type Placement = [part: Part, x: number, y: number, scale?: number];
 
-export interface Arrangement extends Size {
+interface Arrangement extends Size {
   parts: Placement[];
 }
 

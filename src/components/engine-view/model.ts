@@ -14,7 +14,7 @@ import { ALLOY_COLORS, COVER_COLORS, type EngineLook } from '@/core/catalog/look
 import { alloy, FINISHES, paint } from './finishes';
 import { merged } from './solids';
 
-export type Finish = keyof typeof FINISHES | 'cover' | 'header';
+type Finish = keyof typeof FINISHES | 'cover' | 'header';
 export type Parts = Partial<Record<Finish, BufferGeometry[]>>;
 
 /** How the camera should first see a model. */

@@ -13,7 +13,7 @@ export interface Regions<Controls> {
   controls: Controls;
 }
 
-export const TOP_BAR_HEIGHT = 48;
+const TOP_BAR_HEIGHT = 48;
 const MARGIN = 10;
 
 /** Controls are a little larger on a tablet, and a little smaller on a short phone. */

@@ -8,7 +8,7 @@ import { GRADES } from './grades';
 /** Rises whenever a change to the simulation changes the times. */
 export const PHYSICS_VERSION = 1;
 
-export const SPLIT_NAMES = [
+const SPLIT_NAMES = [
   'threeThirtyFtS',
   'eighthS',
   'eighthSpeedKmh',

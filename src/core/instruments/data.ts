@@ -18,7 +18,7 @@ export const STATION_NAMES = [
   'nozzle',
 ] as const;
 
-export type DataName =
+type DataName =
   | (typeof STATION_NAMES)[number]
   | 'torque'
   | 'power'

@@ -8,7 +8,7 @@ import { INCH_OF_MERCURY_KPA } from '@/core/units';
 import type { RigFactory } from './rig';
 import { turbofanDyno } from './turbofan-dyno';
 
-export interface Check {
+interface Check {
   name: string;
   simulated: number;
   least: number;

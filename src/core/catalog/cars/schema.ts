@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { CAR_ENGINE_IDS, GEARBOX_TYPES } from '../ids';
 
-export const gearboxSchema = z.strictObject({
+const gearboxSchema = z.strictObject({
   /** Ratios belong to a car and a type together, so within a car the type is the id. */
   id: z.enum(GEARBOX_TYPES),
   type: z.enum(GEARBOX_TYPES),

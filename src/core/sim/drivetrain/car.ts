@@ -77,10 +77,8 @@ export class Car extends Machine {
     snapshot[DriveSnap.Gear] = box.gear as f64;
     snapshot[DriveSnap.LeverGear] = box.lever as f64;
     snapshot[DriveSnap.Clutch] = box.pedal;
-    snapshot[DriveSnap.Brake] = chassis.brake;
     snapshot[DriveSnap.SpeedKmh] = 3.6 * chassis.speedMS;
     snapshot[DriveSnap.DistanceM] = chassis.distanceM;
-    snapshot[DriveSnap.AccelerationMS2] = chassis.accelerationMS2;
     snapshot[DriveSnap.InputRpm] = box.inputRadS / RAD_S_PER_RPM;
     snapshot[DriveSnap.ClutchSlipRpm] = box.slipRadS / RAD_S_PER_RPM;
     snapshot[DriveSnap.WheelSlip] = chassis.slip;

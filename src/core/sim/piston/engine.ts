@@ -155,7 +155,6 @@ export class PistonEngine {
     snapshot[PistonSnap.TorqueNm] = this.meanTorqueNm;
     snapshot[PistonSnap.PowerKw] = this.meanTorqueNm * rpm * RAD_S_PER_RPM * 1e-3;
     snapshot[PistonSnap.CoolantC] = this.heat.headK - ZERO_CELSIUS_K;
-    snapshot[PistonSnap.Limiting] = this.limiting ? 1.0 : 0.0;
     publishGasPath(snapshot, this.path, rpm);
     if (this.context.controls.isOn(Control.Traces)) {
       this.path.traces.publish(snapshot);
@@ -214,13 +213,9 @@ export class PistonEngine {
 
     const feed = this.sound.feed;
     interval.resample(intake.throttleKgS, feed.throttleKgS);
-    interval.resample(interval.drawKgS, feed.runnersKgS);
     interval.resample(interval.pressurePa, feed.cylindersPa);
     interval.resample(interval.seatingMS, feed.seatingMS);
-    feed.plate = intake.plate;
-    feed.plenumPa = intake.pressurePa;
     feed.crankRadS = this.shaft.speedRadS;
-    feed.starterEngaged = this.starter.engaged;
     feed.starterCurrent = this.starter.current;
     this.sound.radiate(firstStep);
     this.exhaust.advance(firstStep);

@@ -19,8 +19,6 @@ function publishCylinder(
   travelDeg: f64,
 ): void {
   const burnPerDeg: f64 = travelDeg > 0.0 ? cylinder.releasedJ / (fullHeatJ * travelDeg) : 0.0;
-  snapshot[at + CylinderSnap.PressureBar] = cylinder.pressurePa * 1e-5;
-  snapshot[at + CylinderSnap.TemperatureK] = cylinder.temperatureK;
   snapshot[at + CylinderSnap.BurnRate] = burnPerDeg / PEAK_BURN_PER_DEG;
   snapshot[at + CylinderSnap.CycleHeat] = travelDeg > 0.0 ? cylinder.last.heatJ / fullHeatJ : 0.0;
   snapshot[at + CylinderSnap.IntakeLift] = cylinder.intakeLobe.lift(cylinder.angleDeg);
@@ -35,8 +33,6 @@ function publishCylinders(snapshot: Float64Array, path: GasPath, rpm: f64): void
   let airKg: f64 = 0.0;
   let fuelKg: f64 = 0.0;
   let peakK: f64 = 0.0;
-  let residual: f64 = 0.0;
-  let sparkDeg: f64 = 0.0;
   for (let i: i32 = 0; i < path.cylinders.length; i++) {
     const cylinder: Cylinder = path.cylinders[i];
     publishCylinder(
@@ -49,8 +45,6 @@ function publishCylinders(snapshot: Float64Array, path: GasPath, rpm: f64): void
     airKg += cylinder.last.airKg;
     fuelKg += cylinder.last.fuelKg;
     peakK += rpm > 0.0 ? cylinder.last.peakK : cylinder.temperatureK;
-    residual += cylinder.last.residual;
-    sparkDeg += cylinder.flame.sparkDeg;
   }
   const fuelled: boolean = rpm > 0.0 && fuelKg * LEANEST_READING > airKg;
   snapshot[Snap.FuelKgS] = (fuelKg * rpm) / 120.0;
@@ -58,8 +52,6 @@ function publishCylinders(snapshot: Float64Array, path: GasPath, rpm: f64): void
   snapshot[PistonSnap.PeakPressureBar] =
     (rpm > 0.0 ? path.meanPeakPa() : path.cylinders[0].pressurePa) * 1e-5;
   snapshot[PistonSnap.PeakTemperatureK] = peakK / count;
-  snapshot[PistonSnap.ResidualShare] = residual / count;
-  snapshot[PistonSnap.SparkAdvanceDeg] = fuelled ? -sparkDeg / count : 0.0;
 }
 
 /** Writes the readings that come from the gas path alone. */

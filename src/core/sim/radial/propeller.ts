@@ -14,7 +14,6 @@ export class Propeller extends Load {
   diameterM: f64 = 0.0;
   blades: f64 = 2.0;
   bladeDeg: f64 = FINE_STOP_DEG;
-  governedRpm: f64 = 0.0;
   thrustN: f64 = 0.0;
   slipstreamMS: f64 = 0.0;
   private nmPerRadS2: f64 = 0.0;
@@ -22,8 +21,8 @@ export class Propeller extends Load {
   /** Moves the blades for one tick. The governor's pump has no pressure at a crawl. */
   govern(lever: f64, speedRadS: f64): void {
     const rpm: f64 = (speedRadS * 30.0) / Math.PI;
-    this.governedRpm = lerp(1400.0, 2250.0, lever);
-    const asked: f64 = (rpm - this.governedRpm) * GOVERNOR_DEG_S_PER_RPM;
+    const governedRpm: f64 = lerp(1400.0, 2250.0, lever);
+    const asked: f64 = (rpm - governedRpm) * GOVERNOR_DEG_S_PER_RPM;
     const rate: f64 = clamp(asked, -PITCH_RATE_DEG_S, PITCH_RATE_DEG_S) * smoothstep(200.0, 600.0, rpm);
     this.bladeDeg = clamp(this.bladeDeg + rate * TICK_S, FINE_STOP_DEG, COARSE_STOP_DEG);
 

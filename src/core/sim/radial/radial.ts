@@ -1,4 +1,4 @@
-import { AMBIENT_K, SOUND_SPEED_M_S, ZERO_CELSIUS_K } from '../atmosphere';
+import { AMBIENT_K, ZERO_CELSIUS_K } from '../atmosphere';
 import { Control, Magnetos } from '../blocks/controls';
 import { RadialField } from '../blocks/definition/radial';
 import { RunPhase, Snap } from '../blocks/snapshot/common';
@@ -80,8 +80,6 @@ export class Radial extends Machine {
     snapshot[Snap.Throttle] = this.context.controls.travel(Control.Throttle);
     snapshot[Snap.ThrustN] = this.propeller.thrustN;
     snapshot[RadialSnap.BladeAngleDeg] = this.propeller.bladeDeg;
-    snapshot[RadialSnap.GovernedRpm] = this.propeller.governedRpm;
-    snapshot[RadialSnap.TipMach] = (0.5 * this.propeller.diameterM * speedRadS) / SOUND_SPEED_M_S;
     const pumped: f64 = this.isStarting()
       ? HAND_PUMP * Math.min(3.0 * this.flywheel + 4.0 * turning, 1.0)
       : 0.0;

@@ -103,7 +103,6 @@ export class Pass {
     const number: f64 = this.record[PassSnap.Number];
     this.record.fill(0.0, PassSnap.Phase, FOCUS_SECTION);
     this.record[PassSnap.Number] = number;
-    this.record[PassSnap.Event] = event as f64;
     this.event = event;
     this.end(PassPhase.None);
   }

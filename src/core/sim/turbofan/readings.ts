@@ -27,9 +27,6 @@ export function publishCycle(snapshot: Float64Array, cycle: Cycle, afterburnerHe
   snapshot[TurbofanSnap.FanRadS] = cycle.low.speedRadS;
   snapshot[TurbofanSnap.CoreAngleRad] = cycle.high.angleRad;
   snapshot[TurbofanSnap.CoreRadS] = cycle.high.speedRadS;
-  snapshot[TurbofanSnap.AirKgS] = cycle.airKgS;
-  snapshot[TurbofanSnap.BypassRatio] = cycle.coreKgS > 0.5 ? cycle.airKgS / cycle.coreKgS - 1.0 : 0.0;
-  snapshot[TurbofanSnap.FanPressureRatio] = cycle.fanPa / AMBIENT_PA;
   snapshot[TurbofanSnap.OverallPressureRatio] = cycle.compressorPa / AMBIENT_PA;
   snapshot[TurbofanSnap.EnginePressureRatio] = cycle.lowTurbinePa / AMBIENT_PA;
   snapshot[TurbofanSnap.NozzlePR] = nozzle.pressureRatio;

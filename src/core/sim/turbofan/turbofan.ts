@@ -103,7 +103,6 @@ export class Turbofan extends Machine {
     snapshot[TurbofanSnap.AbSegmentCount] = mixed
       ? this.context.definition[TurbofanField.AfterburnerSegments]
       : 0.0;
-    snapshot[TurbofanSnap.AbFuelKgS] = afterburner.fuelKgS;
     snapshot[TurbofanSnap.AbHeat] = afterburner.heat;
   }
 

@@ -6,10 +6,8 @@ export enum DriveSnap {
   LeverGear,
   /** The pedal, 0–1, whether a foot or the auto clutch presses it. */
   Clutch,
-  Brake,
   SpeedKmh,
   DistanceM,
-  AccelerationMS2,
   /** The gearbox input's speed. */
   InputRpm,
   ClutchSlipRpm,

@@ -4,8 +4,6 @@ export enum PassSnap {
   Phase = 512,
   /** Counts the passes staged since the engine was loaded. */
   Number,
-  /** A `DragEvent`. */
-  Event,
   /** 0–2: pre-stage, then stage. */
   StageBulbs,
   /** 0–3: which amber is lit. */

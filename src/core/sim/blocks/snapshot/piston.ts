@@ -18,15 +18,10 @@ export enum PistonSnap {
   PeakPressureBar,
   PeakTemperatureK,
   ExhaustKpa,
-  SparkAdvanceDeg,
   /** The coolant, or the cylinder heads of an air-cooled engine. */
   CoolantC,
-  /** 1 while the limiter or launch control is cutting. */
-  Limiting,
   /** 1 while the high-speed cam lobes are in use. */
   HighCam,
-  /** The mean share of burnt gas in the charge. */
-  ResidualShare,
   /** Running totals since the engine was loaded, for checking that mass and energy balance. */
   AirInKg,
   /** Through the exhaust valves and past the rings, with any fuel that did not burn. */
@@ -46,8 +41,6 @@ export const CYLINDER_READINGS: i32 = 224;
 export const CYLINDER_STRIDE: i32 = 8;
 
 export enum CylinderSnap {
-  PressureBar,
-  TemperatureK,
   /** The present rate of heat release; about 1 at its peak under full load. */
   BurnRate,
   /** The heat released in the last cycle; about 1 under full load and 0 on a misfire. */

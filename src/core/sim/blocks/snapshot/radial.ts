@@ -2,9 +2,6 @@
 export enum RadialSnap {
   /** At three quarters of the radius. */
   BladeAngleDeg = 480,
-  /** The speed that the prop lever asks of the governor. */
-  GovernedRpm,
-  TipMach,
   FuelPressureKpa,
   /** The mixture as it leaves the carburettor, and its pressure. */
   CarburettorC,

@@ -15,9 +15,6 @@ export enum TurbofanSnap {
   /** 1 while the fuel valve is open: the start lever is at IDLE. */
   FuelOn,
   Lit,
-  AirKgS,
-  BypassRatio,
-  FanPressureRatio,
   OverallPressureRatio,
   /** Turbine exit pressure over inlet pressure. */
   EnginePressureRatio,
@@ -40,7 +37,6 @@ export enum TurbofanSnap {
   /** How many segments burn, and how many there are. */
   AbSegments,
   AbSegmentCount,
-  AbFuelKgS,
   /** The afterburner's heat release, 0–1 of its maximum. */
   AbHeat,
   OilQuantityPct,
