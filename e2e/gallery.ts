@@ -25,19 +25,26 @@ const PAST_LIMITS = {
   radial9: { [Snap.Rpm]: 2500, [PistonSnap.ManifoldKpa]: 135, [PistonSnap.CoolantC]: 290, [Snap.OilC]: 99 },
 };
 
-async function shoot({ page }: App, name: string, lightings = ['day']) {
+/** Software WebGL is slow, so a change needs frames, and not only time, to reach the screen. */
+async function settle({ page }: App) {
+  await page.waitForTimeout(300);
+  for (let frame = 0; frame < 5; frame++) await page.evaluate('new Promise(requestAnimationFrame)');
+}
+
+async function shoot(app: App, name: string, lightings = ['day']) {
+  const { page } = app;
   for (const [size, viewport] of Object.entries(SIZES)) {
     await page.setViewportSize(viewport);
     for (const lighting of lightings) {
       await page.emulateMedia({ colorScheme: lighting === 'day' ? 'light' : 'dark' });
-      await page.waitForTimeout(450);
+      await settle(app);
       await page.screenshot({
         path: `gallery/${size}/${name}${lightings.length > 1 ? `-${lighting}` : ''}.png`,
       });
     }
   }
   await page.setViewportSize(SIZES.phone);
-  await page.waitForTimeout(300);
+  await settle(app);
 }
 
 const PARTS: Record<string, (app: App) => Promise<void>> = {
@@ -128,19 +135,19 @@ const PARTS: Record<string, (app: App) => Promise<void>> = {
       await app.page.setViewportSize(viewport);
       await app.open({ language, clusterId: CLUSTER_IDS[i], lighting: 'night' });
       await app.page.getByRole('button', { name: /^(Drag Strip|드래그 스트립)$/ }).click();
-      await app.page.waitForTimeout(600);
+      await settle(app);
       await snap('1-set-up');
       await app.relaunch();
       await enterStrip(app);
       await makePass(app, { at: (moment) => snap(moment === 'tree' ? '2-tree' : '3-shift') });
-      await app.page.waitForTimeout(600);
+      await settle(app);
       await snap('4-slip');
     }
   },
 };
 
 async function main() {
-  const baseURL = process.env.APP_PORT ? contextOptions.baseURL : await serveWebApp('build/web-test', 0);
+  const baseURL = await serveWebApp('build/web-test', 0);
   const browser = await chromium.launch(launchOptions);
   for (const name of process.argv.length > 2 ? process.argv.slice(2) : Object.keys(PARTS)) {
     const context = await browser.newContext({ ...contextOptions, baseURL });

@@ -8,6 +8,7 @@ test('acceptance 2: START cranks the inline four, which idles, revs and then sto
   page,
 }) => {
   await app.open();
+  await expect.poll(() => page.evaluate('probe.context.state')).toBe('suspended');
   await app.tap(page.getByTestId('start'));
   await app.until(Snap.Phase, `=== ${RunPhase.Running}`);
   await app.wait(3);

@@ -29,8 +29,8 @@ export const BOLD = { font: 'bold' } as const;
 const stepped = (degrees: number): number => Math.round(3 * degrees) / 3;
 
 export function warningLamps(pen: Pen, { lamps }: CarInstruments, y: number): void {
-  if (lamps.oil) pen.text('OIL', -18, y, 11, color.warning, BOLD);
-  if (lamps.slip) pen.text('SLIP', 18, y, 11, color.caution, BOLD);
+  if (lamps.slip) pen.text('SLIP', 0, y - 12, 11, color.caution, BOLD);
+  if (lamps.oil) pen.text('OIL', 0, y, 11, color.warning, BOLD);
 }
 
 function dial(
@@ -67,7 +67,7 @@ export function tachometer({ car, redlineRpm, night }: ClusterContext, window: b
     },
     (pen, ink) => {
       if (window) pen.text(car.gear, 0, 63, 24, ink, BOLD);
-      warningLamps(pen, car, 32);
+      warningLamps(pen, car, 39);
       needle(pen, stepped(scale(car.gauges.rpm.value)), NEEDLES.taper, '#FF4A1A');
     },
   );

@@ -67,8 +67,19 @@ export function Cluster({
     };
   }, [car, clusterId, redlineRpm, night, t]);
   return (
-    <LinearGradient colors={['#0B0D1000', night ? '#FF6A1A14' : '#9DB8D014', '#0B0D1000']}>
+    <>
+      {/* The glow runs off both sides of the screen. */}
+      <LinearGradient
+        colors={['#0B0D1000', night ? '#FF6A1A14' : '#9DB8D014', '#0B0D1000']}
+        style={{
+          position: 'absolute',
+          left: -size.width,
+          width: 3 * size.width,
+          height: size.height,
+          pointerEvents: 'none',
+        }}
+      />
       <Panel design={design} size={size} />
-    </LinearGradient>
+    </>
   );
 }

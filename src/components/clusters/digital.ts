@@ -93,7 +93,7 @@ export function tft({ car, redlineRpm, night }: ClusterContext): Part {
       });
       pen.text(car.gear, 0, 2, 44, ink, BOLD);
       pen.text(rpm.digits, 0, 36, 14, dim, BOLD);
-      warningLamps(pen, car, 66);
+      warningLamps(pen, car, 68);
       pen.text(speed.digits, -136, -24, 42, ink, BOLD);
       pen.text(power.digits, 136, -24, 42, ink, BOLD);
       pen.rect(100, 26, 0.72 * throttle.value, 5, accent, 2.5);

@@ -85,6 +85,6 @@ export function Placard({
 
 const styles = StyleSheet.create({
   area: { position: 'absolute', justifyContent: 'flex-end' },
-  caption: { textAlign: 'center', letterSpacing: 0.2, marginHorizontal: -8, pointerEvents: 'none' },
+  caption: { textAlign: 'center', letterSpacing: 0.2, pointerEvents: 'none' },
   placard: { position: 'absolute', width: 48, textAlign: 'center', letterSpacing: 0, pointerEvents: 'none' },
 });

@@ -1,8 +1,8 @@
 import { Color, DoubleSide, MeshStandardMaterial, type MeshStandardMaterialParameters } from 'three';
 
 /**
- * The studio as a function of direction from the camera: a softbox overhead, a warm strip, a cool strip
- * and a dark floor. Rough surfaces see wider, dimmer lights. It stands in for an environment map, whose
+ * The studio as a function of direction from the camera: a softbox overhead, a warm strip, a cool strip,
+ * a weak fill low on the left, and a dark floor. Rough surfaces see wider, dimmer lights. It stands in for an environment map, whose
  * floating-point render targets not every phone has.
  */
 const STUDIO = /* glsl */ `
@@ -12,8 +12,9 @@ const STUDIO = /* glsl */ `
     float key = smoothstep(0.80 - soft, 0.84 + 0.3 * soft, dot(d, vec3(-0.30, 0.81, 0.50)));
     float warm = smoothstep(0.86 - soft, 0.92 + 0.3 * soft, dot(d, vec3(0.90, 0.12, 0.42)));
     float cool = smoothstep(0.80 - soft, 0.88 + 0.3 * soft, dot(d, vec3(-0.78, 0.18, -0.60)));
+    float fill = smoothstep(0.45 - soft, 0.95, dot(d, vec3(-0.62, -0.18, 0.76)));
     vec3 room = mix(vec3(0.035), vec3(0.30, 0.33, 0.38), smoothstep(-0.35 - soft, 0.45 + soft, d.y));
-    return room + dimming * (key * vec3(3.6) + warm * vec3(2.6, 2.1, 1.6) + cool * vec3(1.3, 2.0, 3.2));
+    return room + dimming * (key * vec3(3.6) + fill * vec3(0.5, 0.54, 0.62) + warm * vec3(2.6, 2.1, 1.6) + cool * vec3(1.3, 2.0, 3.2));
   }`;
 
 export function finish(parameters: MeshStandardMaterialParameters): MeshStandardMaterial {

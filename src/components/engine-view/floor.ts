@@ -14,8 +14,8 @@ const FLOOR = new ShaderMaterial({
   fragmentShader: /* glsl */ `
     varying vec2 spot;
     void main() {
-      float shadow = smoothstep(0.62, 0.1, length(spot * vec2(1.7, 1.0)));
-      gl_FragColor = vec4(vec3(0.17, 0.19, 0.22) * (1.0 - shadow), max(0.7 * smoothstep(1.0, 0.2, length(spot)), 0.9 * shadow));
+      float shadow = 1.0 - smoothstep(0.1, 0.62, length(spot * vec2(1.7, 1.0)));
+      gl_FragColor = vec4(vec3(0.17, 0.19, 0.22) * (1.0 - shadow), max(0.7 - 0.7 * smoothstep(0.2, 1.0, length(spot)), 0.9 * shadow));
     }`,
 });
 

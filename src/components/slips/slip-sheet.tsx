@@ -61,7 +61,11 @@ export function SlipSheet({ run, trace: given, onClose, onAgain }: SlipSheetProp
     </>
   );
   return (
-    <Sheet title={t('slips.one')} onClose={onClose} footer={footer}>
+    <Sheet
+      title={[`${run.elapsedS.toFixed(3)} s`, ...lines.verdicts.slice(0, 1)].join(' · ')}
+      onClose={onClose}
+      footer={footer}
+    >
       <View
         testID="slip"
         accessible

@@ -34,7 +34,7 @@ export function DataStrip({ engine }: { engine: EngineDef }): ReactElement | nul
   return (
     <View testID="data" style={styles.strip}>
       {readings.map(({ name, read }) => (
-        <View key={name} style={styles.cell}>
+        <View key={name} style={{ width: engine.kind === 'car' ? 76 : 92 }}>
           <Text variant="overline" tone="dim" numberOfLines={1} maxFontSizeMultiplier={1} style={styles.name}>
             {t(`data.${name}`)}
           </Text>
@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     backgroundColor: color.glass,
     pointerEvents: 'none',
   },
-  cell: { width: 92 },
+
   name: { textAlign: 'center', letterSpacing: 0, fontSize: 10 },
   figure: { textAlign: 'center', letterSpacing: 0 },
 });

@@ -101,3 +101,17 @@ export function aircraftRegions(area: Size): Regions<AircraftBoxes> {
     },
   };
 }
+
+/** The same region, with its top edge moved. */
+export const fromTop = (region: Box, top: number): Box => ({
+  ...region,
+  top,
+  height: region.top + region.height - top,
+});
+
+const SHORTEST_VIEW = 170;
+
+/** Lifts the engine off the readings at its foot. On a short screen they lie in front of it instead. */
+export function clearOfFoot(view: Box, footHeight: number): Box {
+  return { ...view, height: Math.max(view.height - 0.8 * footHeight, Math.min(view.height, SHORTEST_VIEW)) };
+}

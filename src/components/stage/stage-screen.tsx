@@ -15,12 +15,12 @@ import { Strip } from '@/components/strip/strip';
 import { BOARD_HEIGHT } from '@/components/strip/timing-board';
 import { useStrip } from '@/components/strip/use-strip';
 import { hasGate } from '@/core/catalog/cars/cars';
-import { type Box, useLayout, useSize } from '@/ui/layout';
-import { color } from '@/ui/tokens';
+import { useLayout, useSize } from '@/ui/layout';
+import { color, space } from '@/ui/tokens';
 
 import { DataStrip } from './data-strip';
 import { ListeningChips } from './listening-chips';
-import { aircraftRegions, carRegions } from './regions';
+import { aircraftRegions, carRegions, clearOfFoot, fromTop } from './regions';
 import { TopBar } from './top-bar';
 import { useHints } from './use-hints';
 
@@ -51,17 +51,13 @@ export function StageScreen(): ReactElement {
   const chipsInBar = layout.isLandscape || layout.isTablet;
   const Cockpit = COCKPITS[engine.id as keyof typeof COCKPITS];
   const size = { width: regions.instruments.width, height: regions.instruments.height };
-  // On a short screen the overlays lie in front of the engine, since it has no room to give them.
-  const { top, height } = regions.engine;
-  const covered = Math.min(
-    0.8 * ((racing ? BOARD_HEIGHT : 0) + (foot?.height ?? 0)),
-    Math.max(height - 170, 0),
+  // On a phone held sideways, the timing board takes the chips' place, so that the engine stays in view.
+  const boardInBar = racing && layout.isLandscape && !layout.isTablet;
+  const strip = boardInBar ? fromTop(regions.engine, space.xs) : regions.engine;
+  const view = clearOfFoot(
+    racing ? fromTop(strip, strip.top + BOARD_HEIGHT) : regions.engine,
+    foot?.height ?? 0,
   );
-  const view: Box = {
-    ...regions.engine,
-    top: top + (racing ? Math.min(BOARD_HEIGHT, covered) : 0),
-    height: height - covered,
-  };
   useHints(engine.kind === 'car');
   return (
     <View style={styles.screen}>
@@ -97,11 +93,11 @@ export function StageScreen(): ReactElement {
             key={`${engine.id} ${gearbox.id}`}
             engine={engine}
             gearbox={gearbox}
-            area={regions.engine}
+            area={strip}
             button={car.controls.launch}
           />
         )}
-        <TopBar>{chipsInBar && <ListeningChips />}</TopBar>
+        <TopBar>{chipsInBar && !boardInBar && <ListeningChips />}</TopBar>
       </View>
       {isChoosing && <SetupSheet />}
     </View>
@@ -109,7 +105,7 @@ export function StageScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: color.ground, userSelect: 'none' },
+  screen: { flex: 1, backgroundColor: color.ground, overflow: 'hidden', userSelect: 'none' },
   region: { position: 'absolute' },
   wall: { left: 0, width: '100%' },
   overlay: { justifyContent: 'flex-end', pointerEvents: 'box-none' },

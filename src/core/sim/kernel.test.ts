@@ -76,3 +76,12 @@ test('the largest engine fits in 8 MB, and running it takes no more', () => {
   expect(bytes).toBeLessThan(8e6);
   expect(run.snapshot.buffer.byteLength).toBe(bytes);
 });
+
+test.each(['airliner', 'fighter', 'radial9'] as const)(
+  "the %s's starter is heard within four seconds",
+  (id) => {
+    const samples = record(rig(id).press(Control.StartPresses).advance(3), 1);
+    const power = samples.reduce((sum, sample) => sum + sample * sample, 0) / samples.length;
+    expect(10 * Math.log10(power)).toBeGreaterThan(-40);
+  },
+);

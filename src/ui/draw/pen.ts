@@ -136,13 +136,19 @@ export class Pen {
     const face = HANGUL.test(text) ? 'bold' : font;
     let width = 0;
     if (align > 0) for (const letter of text) width += size * advanceOf(letter + face);
-    this.canvas.drawText(
-      text,
-      x - align * width,
-      y + (CAP_HEIGHT * size) / 2,
-      paintOf(`${color}|0`),
-      fontOf(`${face}|${size}`),
-    );
+    const write = (letters: string, left: number): void =>
+      this.canvas.drawText(
+        letters,
+        left,
+        y + (CAP_HEIGHT * size) / 2,
+        paintOf(`${color}|0`),
+        fontOf(`${face}|${size}`),
+      );
+    const left = x - align * width;
+    if (!face.startsWith('mono') || !/[.:]/.test(text)) return write(text, left);
+    // B612 Mono sets these at the left of their cell, which makes a figure look like two.
+    write(text.replace(/[.:]/g, ' '), left);
+    write(text.replace(/[^.:]/g, ' '), left + 0.17 * size);
   }
 
   private use(ink: Ink, stroke: number, draw: (paint: SkPaint) => void): void {

@@ -169,8 +169,8 @@ export class JetModel extends Model {
 
     const heat = snapshot[TurbofanSnap.AbHeat];
     const burnerC = snapshot[STATION_READINGS + 2 * Station.BurnerExit + 1] - 273;
-    glow(this.burner.color, snapshot[TurbofanSnap.Lit] * (520 + burnerC / 2)).addScalar(0.03);
-    glow(this.flameHolders.color, heat > 0.01 ? 850 + 400 * heat : 0).addScalar(0.06);
+    glow(this.burner.color, snapshot[TurbofanSnap.Lit] * (560 + burnerC / 3.4)).addScalar(0.03);
+    glow(this.flameHolders.color, heat > 0.01 ? 800 + 200 * heat : 0).addScalar(0.06);
     glow(this.finishes.header.emissive, 500 + 22 * heat);
     this.flame.intensity = 9 * heat;
     this.plume.follow(snapshot, aheadS);

@@ -28,7 +28,7 @@ const FRAGMENT = /* glsl */ `
     float swell = cell > 0.0 ? 0.07 * cos(6.283 * phase - 0.9) : 0.0;
     float r = length(p.xy) / (radius * (1.0 + swell - 0.55 * along * along + 0.3 * along * eddy));
     float fade = (1.0 - along) * (1.0 - along);
-    float sheath = smoothstep(1.15, 0.7, r) * (0.35 + 0.65 * r);
+    float sheath = (1.0 - smoothstep(0.7, 1.15, r)) * (0.35 + 0.65 * r);
     // Gas is compressed, and so glows again, behind the shock that ends each cell.
     float diamond = cell > 0.0 ? smoothstep(0.0, 0.3, 0.8 * (1.0 - abs(phase - 0.62) * 2.9) - r) : 0.0;
     vec3 flame = mix(vec3(1.5, 0.5, 0.12), vec3(0.45, 0.32, 1.25), smoothstep(0.02, 0.5, along));

@@ -64,8 +64,11 @@ function cover(bank: Bank, y: number, shape: EngineLook['coverShape']): Parts {
   };
 }
 
-/** The block is opened along its sides, so that only its decks, bulkheads and sump are left. */
-function block(banks: Bank[], linkage: Linkage): Parts {
+/**
+ * The block is opened along one side of each bank, so that only its decks, bulkheads, sump and one wall are
+ * left. `open` is 1 for the exhaust side, and −1 for the intake side.
+ */
+function block(banks: Bank[], linkage: Linkage, open: number): Parts {
   const { crankRadius, stations } = linkage;
   const [deck, length] = [deckHeight(linkage), blockLength(linkage)];
   const liner = 2 * crankRadius + 0.72;
@@ -95,10 +98,10 @@ function block(banks: Bank[], linkage: Linkage): Parts {
     cast: [
       ...banks.flatMap((bank) => [
         fit(slab(1.34, 0.22, bank.span + 0.1), bank, 0, deck + 0.15),
-        fit(slab(0.1, liner, bank.span + 0.1), bank, -0.62 * bank.outward, deck - liner / 2),
+        fit(slab(0.1, liner, bank.span + 0.1), bank, -0.62 * open * bank.outward, deck - liner / 2),
         ...bulkheads(bank).flatMap((z) => [
           fit(slab(1.16, 0.8, 0.09), bank, 0, deck + 0.62, z),
-          fit(slab(0.2, deck - 0.3, 0.12), bank, -0.3 * bank.outward, deck / 2 + 0.15, z),
+          fit(slab(0.2, deck - 0.3, 0.12), bank, -0.3 * open * bank.outward, deck / 2 + 0.15, z),
         ]),
       ]),
       slab(2, 0.14, length + 0.2).translate(0, floor, 0),
@@ -123,7 +126,9 @@ function block(banks: Bank[], linkage: Linkage): Parts {
         ),
       ),
       ...banks.flatMap((bank) =>
-        bulkheads(bank).map((z) => fit(post(0.03, liner, 6), bank, 0.56 * bank.outward, deck - liner / 2, z)),
+        bulkheads(bank).map((z) =>
+          fit(post(0.03, liner, 6), bank, 0.56 * open * bank.outward, deck - liner / 2, z),
+        ),
       ),
     ],
   };
@@ -291,7 +296,7 @@ export function carCastings(engine: CarEngineDef, linkage: Linkage, look: Engine
   const banks = banksOf(engine, linkage);
   const all: Parts = { header: headers(engine, linkage) };
   for (const parts of [
-    block(banks, linkage),
+    block(banks, linkage, engine.layout === 'flat' ? -1 : 1),
     intake(banks, linkage, look.intake),
     ...banks.map((bank) => cover(bank, deckHeight(linkage) + 1.16, look.coverShape)),
   ])

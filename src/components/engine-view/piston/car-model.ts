@@ -39,7 +39,7 @@ export class CarModel extends PistonModel {
 
     const bounds = new Box3().setFromObject(castings);
     const { x, y, z } = bounds.getSize(new Vector3());
-    const azimuthRad = engine.cylinders === 2 ? 0.45 : AZIMUTH_RAD[engine.layout];
+    const azimuthRad = engine.cylinders === 2 ? 0.55 : AZIMUTH_RAD[engine.layout];
     const polarRad = engine.layout === 'flat' ? 1.05 : 1.36;
     const [across, deep] = [
       x * Math.cos(azimuthRad) + z * Math.sin(azimuthRad),
@@ -47,7 +47,8 @@ export class CarModel extends PistonModel {
     ];
     this.framing = {
       centre: bounds.getCenter(new Vector3()),
-      halfWidth: 0.48 * across,
+      // Perspective widens the near end of a long, upright engine most.
+      halfWidth: (engine.layout === 'inline' ? 0.54 : 0.48) * across,
       halfHeight: 0.55 * y + 0.36 * deep * Math.cos(polarRad),
       floorY: Math.min(bounds.min.y, -1.25),
       polarRad,

@@ -13,6 +13,23 @@ import { AirSupply } from './air-supply';
 import { PistonEngine } from './engine';
 import type { EngineInputs } from './inputs';
 
+const CARBURETTED_RADIAL: PistonDef = {
+  ...ENGINES.radial9,
+  ...TYPICAL_PISTON,
+  fuelling: 'carburettor',
+  fixedSparkDeg: 25,
+  sparkPlugs: 2,
+  burnDeg: 52,
+  linkPinStrokes: 0.45,
+  flywheelKgM2PerL: 0.25,
+  accessoryWPerL: 30,
+  starterFreeRpm: 130,
+  idleAir: 0.17,
+  primaryStrokes: 2,
+  finWKPerL: 30,
+  coldStart: true,
+};
+
 /** A fixed-pitch fan, which takes torque as the square of its speed. */
 class Fan extends Load {
   nmPerRadS2 = 0;
@@ -42,15 +59,14 @@ function bench(definition: PistonDef, nmPerRadS2: number) {
   return { engine, run };
 }
 
-/** With a car's wide throttle, so that little of the supply's pressure is lost in it. */
 function radialAtPower() {
-  const radial = bench({ ...ENGINES.radial9, throttleAirMS: TYPICAL_PISTON.throttleAirMS }, 0.034);
+  const radial = bench(CARBURETTED_RADIAL, 0.034);
   radial.run(5, { equivalenceRatio: 1.2 });
   return { ...radial, rpm: radial.run(5, { throttle: 1, coolingAirMS: 40 })[Snap.Rpm] };
 }
 
 test('a carburetted radial starts from cold and idles on its throttle stop', () => {
-  const readings = bench(ENGINES.radial9, 0.034).run(10, { equivalenceRatio: 1.2 });
+  const readings = bench(CARBURETTED_RADIAL, 0.034).run(10, { equivalenceRatio: 1.2 });
   expect(readings[Snap.Phase]).toBe(RunPhase.Running);
   expect(readings[Snap.Rpm]).toBeGreaterThan(400);
   expect(readings[Snap.Rpm]).toBeLessThan(700);
@@ -90,7 +106,7 @@ test.each([
   [{ magnetos: Magnetos.Off }, StartFailure.MagnetosOff],
   [{ equivalenceRatio: 0 }, StartFailure.MixtureCutOff],
 ])('a start with %j gives up and says why', (inputs, failure) => {
-  const readings = bench(ENGINES.radial9, 0.034).run(11, inputs);
+  const readings = bench(CARBURETTED_RADIAL, 0.034).run(11, inputs);
   expect([readings[Snap.EngineOn], readings[Snap.StartFailure]]).toEqual([0, failure]);
 });
 

@@ -21,7 +21,9 @@ const PEAK_STROUHAL: f64 = 0.25;
 const FAN_TONE_PA: f64 = 130.0;
 const BUZZ_SAW_PA: f64 = 300.0;
 const CORE_TONE_PA: f64 = 45.0;
-const STARTER_PA: f64 = 9.0;
+/** An airliner's starter is an air turbine. A fighter's is a small gas turbine, and far louder. */
+const AIR_STARTER_PA: f64 = 16.0;
+const JET_FUEL_STARTER_PA: f64 = 60.0;
 const RUMBLE_PA_PER_ROOT_W: f64 = 0.0035;
 /** A change of heat release is a monopole: (γ − 1) / 4πc² for each watt a second. */
 const THUMP_PA_PER_W_S: f64 = 2.75e-7;
@@ -108,17 +110,14 @@ export class JetSound {
 
     const pace: f64 = cycle.high.pace();
     const coreRadS: f64 = this.definition[TurbofanField.CoreBlades] * cycle.high.speedRadS;
+    const starterPa: f64 = starterAir * (cycle.mixed ? JET_FUEL_STARTER_PA : AIR_STARTER_PA);
     const corePa: f64 = CORE_TONE_PA * pace * Math.sqrt(pace) * (1.0 - this.gust);
     this.coreTone.add(samples, coreRadS, corePa);
-    this.coreWakes.add(
-      samples,
-      (0.6 * coreRadS) / (2.0 * PI) + 900.0,
-      0.5 * corePa + 0.6 * STARTER_PA * starterAir,
-    );
+    this.coreWakes.add(samples, (0.6 * coreRadS) / (2.0 * PI) + 900.0, 0.5 * corePa + 0.6 * starterPa);
     this.starterTone.add(
       samples,
       STARTER_BLADE_PASSES * cycle.high.speedRadS,
-      STARTER_PA * starterAir * Math.min(10.0 * pace, 1.0),
+      starterPa * Math.min(10.0 * pace, 1.0),
     );
     this.turbineTone.add(this.jet.samples, TURBINE_BLADES * cycle.low.speedRadS, 0.35 * tonePa);
   }

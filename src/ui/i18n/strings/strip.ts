@@ -60,7 +60,6 @@ export const strip = translations(
 export const slips = translations(
   {
     title: 'Time Slips',
-    one: 'Time slip',
     engine: 'Engine',
     again: 'Again',
     share: 'Share as an image',
@@ -91,7 +90,6 @@ export const slips = translations(
   },
   {
     title: '타임 슬립',
-    one: '타임 슬립',
     engine: '엔진',
     again: '다시',
     share: '이미지로 공유',
