@@ -96,3 +96,13 @@ test('a trace is stored to the centimetre in under 4 characters a sample, and re
   expect(progressAt(ghost, 'distM', run.sixtyFtS!)).toBeCloseTo(18.288, 1);
   expect(() => unpackTrace(packed.slice(0, -5))).toThrow();
 });
+
+test('asked for a speed that it cannot reach, the factory driver shifts at the limiter', () => {
+  const { shifts } = factoryPass(createRig, {
+    engine: ENGINES.inline4,
+    event: 'quarter',
+    torque: FIGURES.inline4.torque,
+    shiftAt: () => 20_000,
+  })!.run;
+  expect(shifts.map(({ grade }) => grade)).toEqual(['late', 'late', 'late']);
+});

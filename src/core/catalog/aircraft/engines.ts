@@ -113,7 +113,7 @@ export const RADIAL: RadialDef = {
   intakeCentreDeg: 115,
   exhaustCentreDeg: 114,
   throttleAirMS: 80,
-  frictionBar: 0.6,
+  frictionBar: 0.68,
   primaryStrokes: 4,
   finWKPerL: 35,
   coldStart: true,

@@ -47,8 +47,9 @@ export class FactoryDriver {
     this.sinceShiftS += TICK_S;
     // A launch can start above the shift speed, so the clutch must be home first.
     const ready: boolean = this.sinceShiftS > SETTLED_S && box.gear > 0 && box.gear < box.gearCount;
-    const shiftRpm: f64 = ready ? controls.value(Control.FactoryShiftRpm + box.gear - 1) : 0.0;
-    const due: boolean = box.engine.meanRpm >= Math.min(shiftRpm, box.engine.limiterRpm);
+    const askedRpm: f64 = ready ? controls.value(Control.FactoryShiftRpm + box.gear - 1) : 0.0;
+    const shiftRpm: f64 = Math.min(askedRpm, box.engine.limiterRpm);
+    const due: boolean = box.engine.meanRpm >= shiftRpm;
     if (ready && due && box.roadRpm(box.gear) > 0.55 * shiftRpm) {
       this.sinceShiftS = 0.0;
       this.nextGear = box.gear + 1;

@@ -154,7 +154,7 @@ export const v8flat: CarEngineDef = {
   portHeating: 0.14,
   primaryBores: 0.46,
   primaryStrokes: 6.1,
-  primarySpread: 0.16,
+  primarySpread: 0.05,
   collectorAreaShare: 0.72,
   collectorStrokes: 4.4,
   backPressureKpa: 16,
