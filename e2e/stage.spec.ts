@@ -45,3 +45,18 @@ test('the engine and the language are remembered, and the keyboard drives', asyn
   await page.keyboard.down('ArrowUp');
   await app.until(Snap.Rpm, '> 8500');
 });
+
+test('when the kernel cannot be fetched, the app says so, and trying again recovers', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await page.route('**/kernel.wasm', (route) => route.fulfill({ status: 503 }));
+  await page.reload();
+  await expect(page.getByRole('dialog')).toContainText('Sound could not start');
+  await page.unroute('**/kernel.wasm');
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await app.startEngine();
+  expect(await app.levelDb()).toBeGreaterThan(-45);
+});

@@ -53,9 +53,5 @@ export function RunKeeper(): null {
     crashReporter.recordError(new Error(`The kernel faulted while running ${engine.id}`));
     showToast(t('stage.fault'));
   });
-  useRunSignal('failed', (error) => {
-    crashReporter.recordError(error);
-    showToast(t('stage.noSound'), { label: t('common.retry'), onPress: () => liveRun.reload() });
-  });
   return null;
 }

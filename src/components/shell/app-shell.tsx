@@ -8,6 +8,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useLowPowerMode } from '@/api/device/power';
 import { frames } from '@/components/frames/use-frames';
 import { ProSheet } from '@/components/pro/pro-sheet';
+import { NoSoundSheet } from '@/components/run/no-sound-sheet';
 import { RunKeeper } from '@/components/run/run-keeper';
 import { TEXT_FONTS } from '@/ui/fonts';
 
@@ -34,6 +35,7 @@ export function AppShell(): ReactElement {
             <Stack screenOptions={{ headerShown: false }} />
           </ThemeProvider>
           <ProSheet />
+          <NoSoundSheet />
           <Toasts />
         </TouchWatcher>
       )}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useSettings } from '@/api/storage/settings';
 import { Readout } from '@/components/frames/readout';
@@ -23,47 +23,54 @@ function throttled(read: (snapshot: Float64Array) => string): (frame: { snapshot
   };
 }
 
-/** What the Engineer and Lab levels add. */
-export function DataStrip({ engine }: { engine: EngineDef }): ReactElement | null {
+/** What the Engineer and Lab levels add. With `oneRow` it scrolls sideways, to leave the engine in view. */
+export function DataStrip({ engine, oneRow }: { engine: EngineDef; oneRow: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const level = useSettings((settings) => settings.level);
   const units = useSettings((settings) => settings.units);
   if (level === 'Driver') return null;
   const readings = dataReadings(engine.kind, level, units);
   if (level === 'Lab') readings.push({ name: 'frameRate', read: () => `${frames.measuredHz} Hz` });
-  return (
-    <View testID="data" style={styles.strip}>
-      {readings.map(({ name, read }) => (
-        <View key={name} style={{ width: engine.kind === 'car' ? 76 : 92 }}>
-          <Text variant="overline" tone="dim" numberOfLines={1} maxFontSizeMultiplier={1} style={styles.name}>
-            {t(`data.${name}`)}
-          </Text>
-          <Readout
-            testID={name}
-            variant="overline"
-            tone="data"
-            style={styles.figure}
-            read={throttled(read)}
-          />
-        </View>
-      ))}
+  const isCar = engine.kind === 'car';
+  const cells = readings.map(({ name, read }) => (
+    <View key={name} style={{ width: isCar ? 76 : 94 }}>
+      <Text
+        variant="overline"
+        tone="dim"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1}
+        style={[styles.line, styles.small]}
+      >
+        {t(`data.${name}`)}
+      </Text>
+      <Readout
+        testID={name}
+        variant="overline"
+        tone="data"
+        style={[styles.line, !isCar && styles.small]}
+        read={throttled(read)}
+      />
     </View>
+  ));
+  return oneRow ? (
+    <ScrollView horizontal style={styles.strip} contentContainerStyle={styles.row}>
+      {cells}
+    </ScrollView>
+  ) : (
+    <View style={[styles.strip, styles.row, styles.wrapped]}>{cells}</View>
   );
 }
 
 const styles = StyleSheet.create({
   strip: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
+    flexGrow: 0,
     alignSelf: 'center',
-    rowGap: 2,
-    padding: space.xs,
+    maxWidth: '100%',
     borderRadius: radius.m,
     backgroundColor: color.glass,
-    pointerEvents: 'none',
   },
-
-  name: { textAlign: 'center', letterSpacing: 0, fontSize: 10 },
-  figure: { textAlign: 'center', letterSpacing: 0 },
+  row: { flexDirection: 'row', padding: space.xs },
+  wrapped: { flexWrap: 'wrap', justifyContent: 'center', rowGap: 2, pointerEvents: 'none' },
+  line: { textAlign: 'center', letterSpacing: 0 },
+  small: { fontSize: 10 },
 });

@@ -109,7 +109,7 @@ export const fromTop = (region: Box, top: number): Box => ({
   height: region.top + region.height - top,
 });
 
-const SHORTEST_VIEW = 170;
+const SHORTEST_VIEW = 110;
 
 /** Lifts the engine off the readings at its foot. On a short screen they lie in front of it instead. */
 export function clearOfFoot(view: Box, footHeight: number): Box {

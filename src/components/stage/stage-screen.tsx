@@ -21,6 +21,7 @@ import { color, space } from '@/ui/tokens';
 import { DataStrip } from './data-strip';
 import { ListeningChips } from './listening-chips';
 import { aircraftRegions, carRegions, clearOfFoot, fromTop } from './regions';
+import { SpecPlate } from './spec-plate';
 import { TopBar } from './top-bar';
 import { useHints } from './use-hints';
 
@@ -54,10 +55,8 @@ export function StageScreen(): ReactElement {
   // On a phone held sideways, the timing board takes the chips' place, so that the engine stays in view.
   const boardInBar = racing && layout.isLandscape && !layout.isTablet;
   const strip = boardInBar ? fromTop(regions.engine, space.xs) : regions.engine;
-  const view = clearOfFoot(
-    racing ? fromTop(strip, strip.top + BOARD_HEIGHT) : regions.engine,
-    foot?.height ?? 0,
-  );
+  const room = racing ? fromTop(strip, strip.top + BOARD_HEIGHT) : regions.engine;
+  const view = clearOfFoot(room, foot?.height ?? 0);
   useHints(engine.kind === 'car');
   return (
     <View style={styles.screen}>
@@ -75,9 +74,15 @@ export function StageScreen(): ReactElement {
             <Cockpit size={size} />
           )}
         </View>
-        <View style={[styles.region, regions.engine, styles.overlay]}>
+        <View
+          style={[
+            styles.region,
+            { ...regions.engine, left: regions.instruments.left, width: size.width },
+            styles.overlay,
+          ]}
+        >
           <View style={styles.foot} onLayout={onFootLayout}>
-            <DataStrip engine={engine} />
+            <DataStrip engine={engine} oneRow={room.height < 240} />
             {!chipsInBar && <ListeningChips />}
           </View>
         </View>
@@ -98,6 +103,7 @@ export function StageScreen(): ReactElement {
           />
         )}
         <TopBar>{chipsInBar && !boardInBar && <ListeningChips />}</TopBar>
+        {layout.isTablet && !racing && <SpecPlate />}
       </View>
       {isChoosing && <SetupSheet />}
     </View>

@@ -11,7 +11,9 @@ export const stage = translations(
     listening: 'Listening position',
     position: { driver: 'Driver', bay: 'Bay', front: 'Front', exhaust: 'Exhaust', mic: 'Mic' },
     fault: 'The simulation hit a fault, so the engine was reloaded.',
-    noSound: 'Sound could not start, and the engine runs on the sound’s clock.',
+    noSound: 'Sound could not start',
+    noSoundHelp:
+      'The engine runs on the sound’s clock, so it cannot run without it. End any call, or check your connection, and try again.',
   },
   {
     chooseEngine: '{{engine}}. 엔진 선택',
@@ -23,7 +25,9 @@ export const stage = translations(
     listening: '청취 위치',
     position: { driver: '운전석', bay: '엔진룸', front: '전방', exhaust: '배기구', mic: '마이크' },
     fault: '시뮬레이션에 오류가 발생해 엔진을 다시 불러왔습니다.',
-    noSound: '오디오를 시작하지 못했습니다. 엔진은 오디오가 있어야 작동합니다.',
+    noSound: '소리를 시작할 수 없습니다',
+    noSoundHelp:
+      '엔진은 소리의 시계에 맞춰 돌기 때문에 소리 없이는 작동하지 않습니다. 통화를 끝내거나 연결을 확인한 뒤 다시 시도하세요.',
   },
 );
 
