@@ -1,4 +1,10 @@
-import { Color, DoubleSide, MeshStandardMaterial, type MeshStandardMaterialParameters } from 'three';
+import {
+  Color,
+  DoubleSide,
+  type Material,
+  MeshStandardMaterial,
+  type MeshStandardMaterialParameters,
+} from 'three';
 
 /**
  * The studio as a function of direction from the camera: a softbox overhead, a warm strip, a cool strip,
@@ -63,6 +69,15 @@ export const FINISHES = {
   blur: trail(0.1),
   bladeBlur: trail(0.4),
 };
+
+const twins = new Map<Material, Material>();
+
+/** A shared finish's twin for instanced parts. With one material for both, three looks its shader up again at every draw. */
+export function forCopies(material: Material): Material {
+  if (!twins.has(material))
+    twins.set(material, Object.assign(material.clone(), { onBeforeCompile: material.onBeforeCompile }));
+  return twins.get(material)!;
+}
 
 export const paint = (color: string): MeshStandardMaterial =>
   finish({ color, metalness: 0.3, roughness: 0.26, side: DoubleSide });

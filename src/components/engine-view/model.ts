@@ -11,7 +11,7 @@ import {
 import type { Frame } from '@/components/frames/scheduler';
 import { ALLOY_COLORS, COVER_COLORS, type EngineLook } from '@/core/catalog/looks';
 
-import { alloy, FINISHES, paint } from './finishes';
+import { alloy, FINISHES, forCopies, paint } from './finishes';
 import { merged } from './solids';
 
 type Finish = keyof typeof FINISHES | 'cover' | 'header';
@@ -95,7 +95,11 @@ export abstract class Model {
   }
 
   protected copies(geometry: BufferGeometry, material: Material, count: number): Copies {
-    const copies = new Copies(geometry, material, count);
+    const copies = new Copies(
+      geometry,
+      this.owned.includes(material) ? material : forCopies(material),
+      count,
+    );
     this.root.add(copies);
     return copies;
   }

@@ -29,6 +29,7 @@ class KernelProcessor extends AudioWorkletProcessor {
   process(_inputs: Float32Array[][], [[left, right]]: Float32Array[][]): boolean {
     const { kernel } = this;
     if (!kernel) return true;
+    const eventsBefore = kernel.snapshot[Snap.EventCount];
     try {
       kernel.render(left.length);
     } catch {
@@ -40,7 +41,8 @@ class KernelProcessor extends AudioWorkletProcessor {
       left[i] = audio[i];
       right[i] = audio[MAX_BLOCK_FRAMES + i];
     }
-    if (++this.blocks % BLOCKS_PER_SNAPSHOT === 0)
+    // An event goes at once, so that its haptic can meet its sound.
+    if (++this.blocks % BLOCKS_PER_SNAPSHOT === 0 || kernel.snapshot[Snap.EventCount] > eventsBefore)
       this.post(kernel.snapshot, currentTime + left.length / sampleRate);
     return true;
   }
