@@ -22,7 +22,7 @@ test('acceptance 11: past the gate the afterburner lights, and the studio bright
   const dry = await brightness();
   await app.push('throttle', 0.4);
   await app.until(TurbofanSnap.AbHeat, '> 0.95');
-  expect(await brightness()).toBeGreaterThan(1.5 * dry);
+  await expect.poll(brightness).toBeGreaterThan(1.5 * dry);
 
   const commits = await page.evaluate('probe.commits');
   await app.wait(2);

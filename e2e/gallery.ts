@@ -2,7 +2,7 @@
 import { chromium } from '@playwright/test';
 
 import { serveWebApp } from '@/api/server/web-app';
-import { CAR_ENGINE_IDS } from '@/core/catalog/ids';
+import { ENGINE_IDS } from '@/core/catalog/ids';
 import { CLUSTER_IDS, LANGUAGES } from '@/core/settings/settings';
 import { Snap } from '@/core/sim/blocks/snapshot/common';
 import { PistonSnap } from '@/core/sim/blocks/snapshot/piston';
@@ -47,23 +47,26 @@ async function shoot(app: App, name: string, lightings = ['day']) {
   await settle(app);
 }
 
+const inEachLanguage = <Item>(items: readonly Item[]) =>
+  LANGUAGES.flatMap((language) => items.map((item, i) => [item, language, i] as const));
+
 const PARTS: Record<string, (app: App) => Promise<void>> = {
   async engines(app) {
-    for (const [i, id] of CAR_ENGINE_IDS.entries()) {
-      await app.open({ selectedEngineId: id, language: LANGUAGES[i % 2] }, { records: PRO });
-      await shoot(app, `engine-${id}`);
+    for (const [id, language] of inEachLanguage(ENGINE_IDS)) {
+      await app.open({ selectedEngineId: id, language }, { records: PRO });
+      await shoot(app, `engine-${id}-${language}`);
     }
   },
   async clusters(app) {
-    for (const [i, clusterId] of CLUSTER_IDS.entries()) {
+    for (const [clusterId, language, i] of inEachLanguage(CLUSTER_IDS)) {
       await app.open({
         clusterId,
         level: i % 2 === 0 ? 'Driver' : 'Lab',
-        language: LANGUAGES[i >> 1],
+        language,
         driveSide: i === 2 ? 'RHD' : 'LHD',
       });
       await app.startEngine();
-      await shoot(app, `cluster-${clusterId}`, ['day', 'night']);
+      await shoot(app, `cluster-${clusterId}-${language}`, ['day', 'night']);
     }
   },
   async panels(app) {
@@ -108,10 +111,7 @@ const PARTS: Record<string, (app: App) => Promise<void>> = {
     }
   },
   async focus(app) {
-    for (const [id, language] of [
-      ['v8cross', 'en'],
-      ['fighter', 'ko'],
-    ] as const) {
+    for (const [id, language] of inEachLanguage(['v8cross', 'fighter'] as const)) {
       await app.open({ selectedEngineId: id, language }, { path: '/focus', records: PRO });
       await app.tap(app.page.getByTestId('start').last());
       if (id === 'fighter') await app.page.getByTestId('skip').last().click();
@@ -123,15 +123,14 @@ const PARTS: Record<string, (app: App) => Promise<void>> = {
       await app.wait(id === 'fighter' ? 9 : 1);
       for (const tab of [0, 1, 2]) {
         await app.page.getByRole('radio').filter({ visible: true }).nth(tab).click();
-        await shoot(app, `focus-${id}-${tab + 1}`);
+        await shoot(app, `focus-${id}-${tab + 1}-${language}`);
       }
     }
   },
   async strip(app) {
-    for (const [i, [size, viewport]] of Object.entries(SIZES).entries()) {
-      const language = LANGUAGES[i % 2];
+    for (const [[size, viewport], language, i] of inEachLanguage(Object.entries(SIZES))) {
       const snap = async (name: string) =>
-        void (await app.page.screenshot({ path: `gallery/${size}/strip-${name}.png` }));
+        void (await app.page.screenshot({ path: `gallery/${size}/strip-${name}-${language}.png` }));
       await app.page.setViewportSize(viewport);
       await app.open({ language, clusterId: CLUSTER_IDS[i], lighting: 'night' });
       await app.page.getByRole('button', { name: /^(Drag Strip|드래그 스트립)$/ }).click();

@@ -22,7 +22,7 @@ export function Backdrop(): ReactElement {
       <Animated.View
         style={[StyleSheet.absoluteFill, useAnimatedStyle(() => ({ opacity: firelight.get() }))]}
       >
-        <LinearGradient colors={['#FF6A1A00', '#FF6A1A48', '#FF6A1A00']} style={StyleSheet.absoluteFill} />
+        <LinearGradient colors={['#FF6A1A00', '#FF6A1A68', '#FF6A1A00']} style={StyleSheet.absoluteFill} />
       </Animated.View>
     </>
   );
