@@ -1,9 +1,8 @@
-import { Canvas, Image, Picture, type SkImage, type SkPicture } from '@shopify/react-native-skia';
+import { Canvas, Picture, type SkPicture } from '@shopify/react-native-skia';
 import { type ReactElement, useEffect, useMemo, useRef } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
-import { type Pen, rasterise, record } from '@/ui/draw/pen';
+import { type Pen, record } from '@/ui/draw/pen';
 import { useTypefaces } from '@/ui/draw/typefaces';
 import type { Size } from '@/ui/layout';
 
@@ -21,7 +20,7 @@ export interface Layers {
 /** The canvas may still be replaying a picture for a frame or two after it was replaced. */
 const PICTURES_KEPT = 8;
 
-const discard = (pictures: (SkPicture | SkImage)[]): void =>
+const discard = (pictures: SkPicture[]): void =>
   void setTimeout(() => pictures.forEach((picture) => picture.dispose()), 1000);
 
 let blankPicture: SkPicture | undefined;
@@ -29,19 +28,13 @@ const blank = (): SkPicture => (blankPicture ??= record({ width: 1, height: 1 },
 
 function Layered({ size, layers }: { size: Size; layers: Layers }): ReactElement {
   const { width, height } = size;
-  const zoom = useWindowDimensions().scale;
-  // Replaying a face's hundreds of ticks and numerals would cost more than all else in a frame.
   const [face, glass] = useMemo(
-    () =>
-      [
-        rasterise({ width, height }, zoom, layers.face),
-        record({ width, height }, (pen) => layers.glass?.(pen)),
-      ] as const,
-    [width, height, zoom, layers],
+    () => [record({ width, height }, layers.face), record({ width, height }, (pen) => layers.glass?.(pen))],
+    [width, height, layers],
   );
   const live = useSharedValue(blank());
   const drawn = useRef({
-    face: null as SkImage | null,
+    face: null as SkPicture | null,
     signature: undefined as unknown,
     pictures: [] as SkPicture[],
   });
@@ -61,7 +54,7 @@ function Layered({ size, layers }: { size: Size; layers: Layers }): ReactElement
   }, []);
   return (
     <Canvas style={{ width, height, pointerEvents: 'none' }}>
-      <Image image={face} fit="fill" x={0} y={0} width={face.width() / zoom} height={face.height() / zoom} />
+      <Picture picture={face} />
       <Picture picture={live} />
       <Picture picture={glass} />
     </Canvas>

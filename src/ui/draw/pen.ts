@@ -6,7 +6,6 @@ import {
   type SkColor,
   type SkFont,
   Skia,
-  type SkImage,
   type SkPaint,
   type SkPath,
   type SkPicture,
@@ -187,20 +186,14 @@ export function record({ width, height }: Size, draw: (pen: Pen) => void): SkPic
   return picture;
 }
 
-/** Draws off screen, at `zoom` pixels a point. The caller disposes of the image. */
-export function rasterise({ width, height }: Size, zoom: number, draw: (pen: Pen) => void): SkImage {
-  const surface = Skia.Surface.Make(Math.ceil(zoom * width), Math.ceil(zoom * height))!;
+/** Draws off screen, at `zoom` pixels a point, and returns a PNG file's bytes. */
+export function toPng({ width, height }: Size, zoom: number, draw: (pen: Pen) => void): Uint8Array {
+  const surface = Skia.Surface.Make(zoom * width, zoom * height)!;
   const pen = new Pen(surface.getCanvas());
   pen.at(0, 0, () => draw(pen), 0, zoom);
   const image = surface.makeImageSnapshot();
-  surface.dispose();
-  return image;
-}
-
-/** The same, as a PNG file's bytes. */
-export function toPng(...how: Parameters<typeof rasterise>): Uint8Array {
-  const image = rasterise(...how);
   const bytes = image.encodeToBytes();
   image.dispose();
+  surface.dispose();
   return bytes;
 }
