@@ -5,7 +5,6 @@ import {
   type VintageGauge,
   type VintageInstruments,
 } from '@/core/instruments/vintage';
-import { Random } from '@/core/sim/random';
 import {
   band,
   bezel,
@@ -19,8 +18,8 @@ import {
   ticks,
 } from '@/ui/draw/dial';
 import type { Pen } from '@/ui/draw/pen';
-import type { Size } from '@/ui/layout';
 
+import { crackle } from './crackle';
 import type { Design, Part, Topic } from './design';
 
 const scaleOf =
@@ -28,27 +27,6 @@ const scaleOf =
   (value) =>
     along(VINTAGE_DIALS[name].scale, value);
 const PERIOD = { font: 'cockpitBold' } as const;
-
-/** Wrinkle paint: short ridges that catch the light. */
-function crackle(pen: Pen, { width, height }: Size, night: boolean): void {
-  pen.rect(0, 0, width, height, {
-    colors: night ? ['#0B0B0C', '#040404'] : ['#222120', '#111010'],
-    from: [width / 2, 0],
-    to: width,
-  });
-  const random = new Random(9, 0);
-  const ridges = Array.from({ length: 1600 }, () => {
-    const [x, y, ...bends] = [
-      random.unit(),
-      random.unit(),
-      ...series(1, 4, 1).map(() => 5 * random.signed()),
-    ];
-    return `M${(160 * x).toFixed(1)} ${(160 * y).toFixed(1)}q${bends.map((bend) => bend.toFixed(1)).join(' ')}`;
-  }).join('');
-  if (!night)
-    for (const x of series(0, width, 160))
-      for (const y of series(0, height, 160)) pen.at(x, y, () => pen.shape(ridges, '#FFFFFF12', 0.6));
-}
 
 /** Black faces with cream paint, which glows at night. */
 export function vintageDesign(panel: VintageInstruments, night: boolean): Design {

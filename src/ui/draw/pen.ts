@@ -1,11 +1,14 @@
 import {
   ClipOp,
+  FilterMode,
+  MipmapMode,
   PaintStyle,
   PointMode,
   type SkCanvas,
   type SkColor,
   type SkFont,
   Skia,
+  type SkImage,
   type SkPaint,
   type SkPath,
   type SkPicture,
@@ -124,6 +127,17 @@ export class Pen {
     this.use(ink, stroke, (paint) => this.canvas.drawPath(pathOf(svg), paint));
   }
 
+  /** An image, at `zoom` pixels a point. */
+  image(image: SkImage, x: number, y: number, zoom: number): void {
+    this.at(
+      x,
+      y,
+      () => this.canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.None),
+      0,
+      1 / zoom,
+    );
+  }
+
   /** One line, with the middle of its capitals at y. */
   text(
     text: string,
@@ -186,14 +200,20 @@ export function record({ width, height }: Size, draw: (pen: Pen) => void): SkPic
   return picture;
 }
 
-/** Draws off screen, at `zoom` pixels a point, and returns a PNG file's bytes. */
-export function toPng({ width, height }: Size, zoom: number, draw: (pen: Pen) => void): Uint8Array {
-  const surface = Skia.Surface.Make(zoom * width, zoom * height)!;
+/** Draws off screen, at `zoom` pixels a point. The caller disposes of the image. */
+export function rasterise({ width, height }: Size, zoom: number, draw: (pen: Pen) => void): SkImage {
+  const surface = Skia.Surface.Make(Math.ceil(zoom * width), Math.ceil(zoom * height))!;
   const pen = new Pen(surface.getCanvas());
   pen.at(0, 0, () => draw(pen), 0, zoom);
   const image = surface.makeImageSnapshot();
+  surface.dispose();
+  return image;
+}
+
+/** The same, as a PNG file's bytes. */
+export function toPng(...how: Parameters<typeof rasterise>): Uint8Array {
+  const image = rasterise(...how);
   const bytes = image.encodeToBytes();
   image.dispose();
-  surface.dispose();
   return bytes;
 }
