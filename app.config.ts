@@ -22,7 +22,7 @@ const config: ExpoConfig = {
     bundleIdentifier: 'com.enginephysics.simulator',
     supportsTablet: true,
     googleServicesFile: process.env.GOOGLE_SERVICES_PLIST,
-    infoPlist: { CADisableMinimumFrameDurationOnPhone: true },
+    infoPlist: { CADisableMinimumFrameDurationOnPhone: true, RCTAsyncStorageExcludeFromBackup: false },
   },
   android: {
     package: 'com.enginephysics.simulator',
@@ -35,7 +35,8 @@ const config: ExpoConfig = {
     // Every screen is in the one bundle, so that each opens after the connection has gone.
     ['expo-router', { asyncRoutes: false }],
     ['expo-splash-screen', { image: './assets/icon.png', imageWidth: 220, backgroundColor: GROUND }],
-    ['expo-secure-store', { faceIDPermission: false }],
+    // Its backup rules would leave out the time slips. A session that is restored without its key reads as none.
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ...(process.env.EXPO_PUBLIC_CRASHLYTICS === 'on' ? CRASHLYTICS : []),
     ['expo-localization', { supportedLocales: ['en', 'ko'] }],
     [

@@ -43,23 +43,30 @@ check("codegen reads the kernel's specification", () => {
   );
 });
 
-check('prebuild makes both projects, with Crashlytics started and no microphone', () => {
-  mkdirSync(PROJECT, { recursive: true });
-  for (const file of ['app.config.ts', 'package.json', 'assets', 'plugins'])
-    cpSync(file, path.join(PROJECT, file), { recursive: true });
-  symlinkSync(path.resolve('node_modules'), path.join(PROJECT, 'node_modules'));
-  writeFileSync(path.join(PROJECT, 'services.json'), '{}');
-  writeFileSync(path.join(PROJECT, 'services.plist'), '<plist version="1.0"><dict/></plist>');
-  run('expo prebuild --no-install', PROJECT, {
-    EXPO_PUBLIC_CRASHLYTICS: 'on',
-    GOOGLE_SERVICES_JSON: 'services.json',
-    GOOGLE_SERVICES_PLIST: 'services.plist',
-  });
-  const read = (pattern: string): string => readFileSync(globSync(`${PROJECT}/${pattern}`)[0], 'utf8');
-  assert.match(read('ios/*/AppDelegate.swift'), /FirebaseApp\.configure\(\)/);
-  assert.doesNotMatch(read('ios/*/Info.plist'), /NSMicrophone|UIBackgroundModes/);
-  assert.match(read('android/app/build.gradle'), /crashlytics/);
-});
+check(
+  'prebuild makes both projects, with Crashlytics started, time slips backed up and no microphone',
+  () => {
+    mkdirSync(PROJECT, { recursive: true });
+    for (const file of ['app.config.ts', 'package.json', 'assets', 'plugins'])
+      cpSync(file, path.join(PROJECT, file), { recursive: true });
+    symlinkSync(path.resolve('node_modules'), path.join(PROJECT, 'node_modules'));
+    writeFileSync(path.join(PROJECT, 'services.json'), '{}');
+    writeFileSync(path.join(PROJECT, 'services.plist'), '<plist version="1.0"><dict/></plist>');
+    run('expo prebuild --no-install', PROJECT, {
+      EXPO_PUBLIC_CRASHLYTICS: 'on',
+      GOOGLE_SERVICES_JSON: 'services.json',
+      GOOGLE_SERVICES_PLIST: 'services.plist',
+    });
+    const read = (pattern: string): string => readFileSync(globSync(`${PROJECT}/${pattern}`)[0], 'utf8');
+    assert.match(read('ios/*/AppDelegate.swift'), /FirebaseApp\.configure\(\)/);
+    assert.doesNotMatch(read('ios/*/Info.plist'), /NSMicrophone|UIBackgroundModes/);
+    assert.match(read('ios/*/Info.plist'), /RCTAsyncStorageExcludeFromBackup<\/key>\s*<false/);
+    const manifest = read('android/app/src/main/AndroidManifest.xml');
+    assert.match(manifest, /allowBackup="true"/);
+    assert.doesNotMatch(manifest, /fullBackupContent|dataExtractionRules/);
+    assert.match(read('android/app/build.gradle'), /crashlytics/);
+  },
+);
 
 check('both bundles export, without the stand-in store', () => {
   run(`expo export --clear --platform ios --platform android --no-bytecode --output-dir ${OUT}/bundles`);
