@@ -6,8 +6,8 @@ import type { Ownership, Store } from './types';
 interface Billing {
   price(product: string): Promise<string>;
   purchase(product: string): Promise<Ownership | 'cancelled' | 'pending'>;
-  /** Asks the store for the account's purchases afresh, which may ask the user to sign in. */
-  sync(): Promise<void>;
+  /** Asks the store for the account's purchases afresh. False if the user declined to sign in for it. */
+  sync(): Promise<boolean>;
   ownership(product: string): Promise<Ownership>;
 }
 
@@ -17,6 +17,6 @@ const billing = requireOptionalNativeModule<Billing>('StoreBilling');
 export const deviceStore: Store | null = billing && {
   getPrice: () => billing.price(PRODUCT),
   buy: () => billing.purchase(PRODUCT),
-  restore: () => billing.sync().then(() => billing.ownership(PRODUCT)),
+  restore: async () => ((await billing.sync()) ? billing.ownership(PRODUCT) : 'cancelled'),
   entitlement: () => billing.ownership(PRODUCT),
 };

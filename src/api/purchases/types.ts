@@ -5,7 +5,7 @@ export interface Store {
   /** As the store formats it. */
   getPrice(): Promise<string>;
   buy(): Promise<Ownership | 'cancelled' | 'pending'>;
-  restore(): Promise<Ownership>;
+  restore(): Promise<Ownership | 'cancelled'>;
   entitlement(): Promise<Ownership>;
   /** Only the stand-in has this. It charges nothing, and behaves as it is told. */
   demo?: { behave(how: DemoBehaviour): void };

@@ -76,7 +76,7 @@ export const pro = translations(
     outcome: {
       unlocked: 'Pro is unlocked.',
       nothing: 'This store account has no Pro purchase to restore.',
-      cancelled: 'The purchase was cancelled.',
+      cancelled: 'Cancelled. You were not charged.',
       pending: 'The purchase is awaiting approval. Pro unlocks once it has it.',
       failed: 'The store could not complete that. Try again later.',
     },
@@ -95,7 +95,7 @@ export const pro = translations(
     outcome: {
       unlocked: 'Pro가 잠금 해제되었습니다.',
       nothing: '이 스토어 계정에는 복원할 Pro 구매가 없습니다.',
-      cancelled: '구매를 취소했습니다.',
+      cancelled: '취소했습니다. 결제되지 않았습니다.',
       pending: '구매 승인을 기다리고 있습니다. 승인되면 Pro가 열립니다.',
       failed: '스토어가 요청을 처리하지 못했습니다. 나중에 다시 시도하세요.',
     },
