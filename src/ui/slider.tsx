@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
+import { adjustable } from './adjustable';
 import { useSize } from './layout';
 import { Text } from './text';
 import { color, radius, TOUCH_TARGET } from './tokens';
@@ -27,14 +28,7 @@ export function Slider({ label, value, valueText, onChange }: SliderProps): Reac
     <GestureDetector gesture={pan}>
       <View
         collapsable={false}
-        accessible
-        role="slider"
-        aria-label={label}
-        aria-valuetext={valueText}
-        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-        onAccessibilityAction={({ nativeEvent }) =>
-          set(value + (nativeEvent.actionName === 'increment' ? STEP : -STEP))
-        }
+        {...adjustable(label, valueText, (direction) => set(value + direction * STEP))}
         onLayout={onLayout}
         style={styles.slider}
       >

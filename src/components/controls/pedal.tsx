@@ -34,11 +34,12 @@ export function Pedal({ name, box }: { name: keyof typeof PEDALS; box: Box }): R
   const travel = useSharedValue(0);
   const [rested, setRested] = useState(0);
   const [easing, setEasing] = useState(false);
-  const move = (to: number): void => {
+  const move = (to: number): number => {
     'worklet';
     const within = Math.min(Math.max(to, 0), 1);
     travel.set(within);
     setControl(control, within);
+    return within;
   };
   const pan = usePanGesture({
     minDistance: 0,
@@ -78,11 +79,9 @@ export function Pedal({ name, box }: { name: keyof typeof PEDALS; box: Box }): R
     (snapshot) => [Math.max(travel.get(), name === 'clutch' ? snapshot[DriveSnap.Clutch] : 0)],
   );
   const step = (direction: number): void => {
-    const to = Math.min(Math.max(travel.get() + 0.1 * direction, 0), 1);
     holding(name, true);
-    move(to);
+    setRested(move(travel.get() + 0.1 * direction));
     holding(name, false);
-    setRested(to);
   };
   return (
     <SliderArea

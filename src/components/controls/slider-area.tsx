@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 
+import { adjustable } from '@/ui/adjustable';
 import type { Box } from '@/ui/layout';
 import { Text } from '@/ui/text';
 
@@ -34,12 +35,7 @@ export function SliderArea({
       <View
         testID={name}
         collapsable={false}
-        accessible
-        role="slider"
-        aria-label={label}
-        aria-valuetext={value}
-        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-        onAccessibilityAction={({ nativeEvent }) => onStep(nativeEvent.actionName === 'increment' ? 1 : -1)}
+        {...adjustable(label, value, onStep)}
         style={[styles.area, box]}
       >
         {children}

@@ -57,6 +57,7 @@ export function EngineView(props: EngineViewProps): ReactElement {
     <GestureDetector gesture={useSimultaneousGestures(pan, pinch)}>
       <View
         collapsable={false}
+        accessible
         role="img"
         aria-label={t('stage.model', { engine: t(`engines.name.${props.engine.id}`) })}
         style={StyleSheet.absoluteFill}

@@ -63,6 +63,7 @@ export function FocusScreen(): ReactElement {
           />
           <View
             testID="focus-view"
+            accessible
             role="img"
             aria-label={t(`focus.tab.${tab}`)}
             style={styles.view}

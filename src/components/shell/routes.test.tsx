@@ -30,7 +30,7 @@ test.each([
   ['radial9', 'Mixture'],
 ])('the Stage renders the %s with its levers', async (selectedEngineId, lever) => {
   await open('/', { selectedEngineId, level: 'Lab' });
-  expect(await screen.findByRole('slider', { name: lever })).toBeTruthy();
+  expect(await screen.findByRole('adjustable', { name: lever })).toBeTruthy();
 });
 
 test("on the strip, START runs the engine through the phone's host", async () => {

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 
 import { useReading } from '@/components/run/use-run';
 import { PassPhase, PassSnap } from '@/core/sim/blocks/snapshot/pass';
@@ -46,6 +46,11 @@ export function Tree({ bulbSize }: { bulbSize: number }): ReactElement | false {
           ? 'amber'
           : 'staging',
   );
+  const spoken = t(`strip.tree.${light}`);
+  useEffect(() => {
+    // iOS has no live regions.
+    if (shown && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(spoken);
+  }, [shown, spoken]);
   return (
     shown && (
       <View
@@ -53,7 +58,7 @@ export function Tree({ bulbSize }: { bulbSize: number }): ReactElement | false {
         accessible
         role="status"
         aria-live="assertive"
-        aria-label={t(`strip.tree.${light}`)}
+        aria-label={spoken}
         style={styles.tree}
       >
         {[1, 2].map((bulb) => (
