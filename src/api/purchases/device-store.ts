@@ -9,6 +9,7 @@ interface Billing {
   /** Asks the store for the account's purchases afresh. False if the user declined to sign in for it. */
   sync(): Promise<boolean>;
   ownership(product: string): Promise<Ownership>;
+  addListener(event: 'onChange', listener: () => void): { remove(): void };
 }
 
 const PRODUCT = 'pro';
@@ -19,4 +20,5 @@ export const deviceStore: Store | null = billing && {
   buy: () => billing.purchase(PRODUCT),
   restore: async () => ((await billing.sync()) ? billing.ownership(PRODUCT) : 'cancelled'),
   entitlement: () => billing.ownership(PRODUCT),
+  onChange: (listener) => billing.addListener('onChange', listener),
 };

@@ -7,6 +7,8 @@ export interface Store {
   buy(): Promise<Ownership | 'cancelled' | 'pending'>;
   restore(): Promise<Ownership | 'cancelled'>;
   entitlement(): Promise<Ownership>;
+  /** Tells when what is owned may have changed, as when a pending purchase is approved. */
+  onChange?(listener: () => void): { remove(): void };
   /** Only the stand-in has this. It charges nothing, and behaves as it is told. */
   demo?: { behave(how: DemoBehaviour): void };
 }

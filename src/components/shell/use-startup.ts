@@ -38,8 +38,11 @@ export function useStartup(): boolean {
     if (!isRead) return;
     const refresh = (): void => void (store && refreshEntitlement(store));
     refresh();
-    const subscription = AppState.addEventListener('change', (state) => state === 'active' && refresh());
-    return () => subscription.remove();
+    const subscriptions = [
+      AppState.addEventListener('change', (state) => state === 'active' && refresh()),
+      store?.onChange?.(refresh),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription?.remove());
   }, [isRead]);
   return isRead;
 }
