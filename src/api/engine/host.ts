@@ -1,6 +1,6 @@
 import EngineKernel from 'engine-kernel';
 import { setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
-import { AudioContext, AudioManager } from 'react-native-audio-api';
+import { AudioContext, AudioManager, ConstantSourceNode } from 'react-native-audio-api';
 
 import { Snap, SNAPSHOT_LENGTH } from '@/core/sim/blocks/snapshot/common';
 import { SAMPLE_RATE_HZ } from '@/core/sim/timing';
@@ -17,6 +17,14 @@ const snapshot = new Float64Array(SNAPSHOT_LENGTH);
 const LONGEST_GAP_S = 0.05;
 let context: AudioContext | undefined;
 let arrivedAtMs = 0;
+let lastChange: Promise<unknown> = Promise.resolve();
+
+/** Left to themselves, a resume and a suspend can overtake each other on the library's pool of threads. */
+function inTurn(change: () => Promise<void>): Promise<void> {
+  const changed = lastChange.then(change);
+  lastChange = changed.catch(() => undefined);
+  return changed;
+}
 
 function connect(): AudioContext {
   const audio = new AudioContext({ sampleRate: SAMPLE_RATE_HZ });
@@ -27,6 +35,16 @@ function connect(): AudioContext {
   node.connect(audio.destination);
   node.start();
   return audio;
+}
+
+async function resume(): Promise<void> {
+  // expo-audio owns the audio mode, so the stream's own management must be off.
+  AudioManager.disableSessionManagement();
+  // On Android this takes the audio focus: it stops other apps' music, and must be asked for again once lost.
+  AudioManager.observeAudioInterruptions(true);
+  await setAudioModeAsync({ playsInSilentMode: true });
+  await setIsAudioActiveAsync(true);
+  await (context ??= connect()).resume();
 }
 
 export const engineHost: EngineHost = {
@@ -41,16 +59,21 @@ export const engineHost: EngineHost = {
     snapshot[Snap.TimeS] +
     Math.min((performance.now() - arrivedAtMs) / 1000, LONGEST_GAP_S) -
     OUTPUT_LATENCY_S,
-  async resume() {
-    // expo-audio owns the audio mode, so the stream's own management must be off.
-    AudioManager.disableSessionManagement();
-    await setAudioModeAsync({ playsInSilentMode: true });
-    await setIsAudioActiveAsync(true);
-    await (context ??= connect()).resume();
+  resume: () => inTurn(resume),
+  suspend: () => inTurn(async () => context?.suspend()),
+  afterPlaying(seconds, callback) {
+    if (!context) return;
+    const silence = new ConstantSourceNode(context, { offset: 0 });
+    // The listener holds the node, which would announce nothing once collected.
+    silence.onEnded = () => {
+      silence.onEnded = null;
+      callback();
+    };
+    silence.connect(context.destination);
+    silence.start();
+    silence.stop(context.currentTime + seconds);
   },
-  suspend: async () => void (await context?.suspend()),
   onInterruption(listener) {
-    AudioManager.observeAudioInterruptions(true);
     AudioManager.addSystemEventListener('interruption', ({ type }) => listener(type === 'began'));
   },
 };

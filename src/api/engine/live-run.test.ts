@@ -46,7 +46,7 @@ async function running() {
   void run.load({ engine: ENGINES.inline4 });
   run.press(Control.StartPresses);
   await pass(4);
-  return { run, audio, control: (control: Control) => kernel.controls[control] };
+  return { run, audio, host, control: (control: Control) => kernel.controls[control] };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -85,6 +85,31 @@ test('it fades and freezes until every reason to pause has gone, then runs on', 
   await pass(1);
   expect(run.snapshot[Snap.TimeS]).toBeCloseTo(frozenAtS + 1, 1);
   expect(run.snapshot[Snap.Phase]).toBe(RunPhase.Running);
+});
+
+test('a touch ends an interruption whose end is never announced, but not a stay in the background', async () => {
+  const { run } = await running();
+  run.setPaused('interruption', true);
+  await pass(1);
+  const frozenAtS = run.snapshot[Snap.TimeS];
+  run.wake();
+  await pass(1);
+  expect(run.snapshot[Snap.TimeS]).toBeCloseTo(frozenAtS + 1, 1);
+  run.setPaused('background', true);
+  await pass(1);
+  run.wake();
+  expect(run.isStreaming).toBe(false);
+});
+
+test('it runs on after an interruption that stopped the stream for less than the fade', async () => {
+  const { run, host } = await running();
+  const stoppedAtS = run.snapshot[Snap.TimeS];
+  await host.suspend();
+  run.setPaused('interruption', true);
+  await pass(0.01);
+  run.setPaused('interruption', false);
+  await pass(1);
+  expect(run.snapshot[Snap.TimeS]).toBeCloseTo(stoppedAtS + 1, 1);
 });
 
 test('of several quick engine changes only the last loads, and it inherits nothing', async () => {

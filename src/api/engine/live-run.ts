@@ -111,14 +111,9 @@ export class LiveRun {
 
   /** Starts the stream if it sleeps. Every touch of a control calls this. */
   wake(): void {
-    this.stayAwake();
-    if (this.isStreaming || this.pauseReasons.size > 0) return;
-    if (this.sleptAtMs !== undefined) this.addToControl(Control.SleptS, (Date.now() - this.sleptAtMs) / 1000);
-    this.poller = setInterval(() => this.poll(), POLL_MS);
-    this.host.resume().catch((error: unknown) => {
-      this.stopStream();
-      this.listeners.failed.forEach((listener) => listener(error));
-    });
+    // Another app may keep the sound for good, so a touch asks for it back.
+    this.setPaused('interruption', false);
+    this.startStream();
   }
 
   /** Puts off sleep, because a reading on the screen is still changing. */
@@ -132,8 +127,19 @@ export class LiveRun {
     if (paused) this.pauseReasons.add(reason);
     else this.pauseReasons.delete(reason);
     this.applyPause();
-    if (paused) void delay(FADE_MS).then(() => this.pauseReasons.size > 0 && this.stopStream());
-    else if (this.snapshot[Snap.AtRest] === 0 && !this.loading) this.wake();
+    if (paused) return this.stopAfterFade();
+    // However short the interruption was, the system has stopped the stream, which must start afresh.
+    if (reason === 'interruption') this.stopStream();
+    if (this.snapshot[Snap.AtRest] === 0 && !this.loading) this.startStream();
+  }
+
+  private stopAfterFade(): void {
+    const stop = (): void => {
+      if (this.pauseReasons.size > 0) this.stopStream();
+    };
+    // An interruption can stop the audio clock, and the background can stop the timers.
+    setTimeout(stop, FADE_MS);
+    if (this.isStreaming) this.host.afterPlaying?.(FADE_MS / 1000, stop);
   }
 
   private applyPause(): void {
@@ -170,6 +176,17 @@ export class LiveRun {
       for (const event of events) this.listeners.event.forEach((listener) => listener(event));
     }
     this.listeners.snapshot.forEach((listener) => listener(snapshot));
+  }
+
+  private startStream(): void {
+    this.stayAwake();
+    if (this.isStreaming || this.pauseReasons.size > 0) return;
+    if (this.sleptAtMs !== undefined) this.addToControl(Control.SleptS, (Date.now() - this.sleptAtMs) / 1000);
+    this.poller = setInterval(() => this.poll(), POLL_MS);
+    this.host.resume().catch((error: unknown) => {
+      this.stopStream();
+      this.listeners.failed.forEach((listener) => listener(error));
+    });
   }
 
   private stopStream(): void {

@@ -17,6 +17,8 @@ export interface EngineHost {
   /** Starts the audio stream. It rejects when the system refuses. */
   resume(): Promise<void>;
   suspend(): Promise<void>;
+  /** Calls back once the stream has played this much more. Android needs it: its timers stop in the background. */
+  afterPlaying?(seconds: number, callback: () => void): void;
   /** Tells when a call or another app takes the audio, and when it is given back. */
   onInterruption(listener: (interrupted: boolean) => void): void;
 }
