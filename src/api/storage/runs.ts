@@ -22,10 +22,12 @@ const change = (next: (runs: Run[]) => Run[]): void => useRuns.setState(({ runs 
 
 const findRun = (id: string): Run | undefined => useRuns.getState().runs.find((run) => run.id === id);
 
+const newestFirst = (a: Run, b: Run): number => (a.startedAt < b.startedAt ? 1 : -1);
+
 export async function loadRuns(): Promise<void> {
   const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(runKey('')));
   const runs = await readRecords(keys, RUN);
-  change(() => runs.sort((a, b) => (a.startedAt < b.startedAt ? 1 : -1)));
+  change(() => runs.sort(newestFirst));
 }
 
 /** The ghost is written first, so that a saved run always has one. */
@@ -49,12 +51,12 @@ export async function markPosted(id: string, posted: Run['posted']): Promise<voi
 }
 
 export async function deleteRun(id: string): Promise<void> {
-  const before = useRuns.getState();
+  const doomed = findRun(id);
   change((runs) => runs.filter((run) => run.id !== id));
   try {
     await AsyncStorage.multiRemove([runKey(id), ghostKey(id)]);
   } catch (error) {
-    useRuns.setState(before);
+    if (doomed) change((runs) => [...runs, doomed].sort(newestFirst));
     throw error;
   }
 }
