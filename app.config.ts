@@ -37,12 +37,15 @@ const config: ExpoConfig = {
     ['expo-splash-screen', { image: './assets/icon.png', imageWidth: 220, backgroundColor: GROUND }],
     // Its backup rules would leave out the time slips. A session that is restored without its key reads as none.
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    './plugins/with-storage-size',
     ...(process.env.EXPO_PUBLIC_CRASHLYTICS === 'on' ? CRASHLYTICS : []),
     ['expo-localization', { supportedLocales: ['en', 'ko'] }],
     [
       'react-native-audio-api',
       {
         iosBackgroundMode: false,
+        // Nobody is ever shown this. The App Store refuses a build without it, since both audio libraries can record.
+        iosMicrophonePermission: 'Engine Physics only plays sound, and never uses the microphone.',
         androidForegroundService: false,
         androidPermissions: [],
         disableFFmpeg: true,

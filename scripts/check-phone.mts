@@ -44,7 +44,7 @@ check("codegen reads the kernel's specification", () => {
 });
 
 check(
-  'prebuild makes both projects, with Crashlytics started, time slips backed up and no microphone',
+  'prebuild makes both projects, with Crashlytics started, time slips kept, and no recording or background sound',
   () => {
     mkdirSync(PROJECT, { recursive: true });
     for (const file of ['app.config.ts', 'package.json', 'assets', 'plugins'])
@@ -59,9 +59,12 @@ check(
     });
     const read = (pattern: string): string => readFileSync(globSync(`${PROJECT}/${pattern}`)[0], 'utf8');
     assert.match(read('ios/*/AppDelegate.swift'), /FirebaseApp\.configure\(\)/);
-    assert.doesNotMatch(read('ios/*/Info.plist'), /NSMicrophone|UIBackgroundModes/);
+    assert.doesNotMatch(read('ios/*/Info.plist'), /UIBackgroundModes/);
+    assert.match(read('ios/*/Info.plist'), /NSMicrophoneUsageDescription/);
     assert.match(read('ios/*/Info.plist'), /RCTAsyncStorageExcludeFromBackup<\/key>\s*<false/);
     const manifest = read('android/app/src/main/AndroidManifest.xml');
+    assert.match(manifest, /RECORD_AUDIO" tools:node="remove"/);
+    assert.match(read('android/gradle.properties'), /^AsyncStorage_db_size_in_MB=200$/m);
     assert.match(manifest, /allowBackup="true"/);
     assert.doesNotMatch(manifest, /fullBackupContent|dataExtractionRules/);
     assert.match(read('android/app/build.gradle'), /crashlytics/);
