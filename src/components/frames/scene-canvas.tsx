@@ -10,22 +10,24 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FRAMES_TO_RESIZE } from '@/api/device/gl-surface';
+
 import type { Drawer } from './scheduler';
 import { frames, useFrames } from './use-frames';
 
 class Scene {
   readonly movers = new Set<Drawer>();
-  private stale = true;
+  private staleFrames = 1;
 
-  invalidate(): void {
-    this.stale = true;
+  invalidate(frameCount = 1): void {
+    this.staleFrames = Math.max(this.staleFrames, frameCount);
     frames.request();
   }
 
   /** Runs every mover, and says whether the picture is out of date. */
   move: Drawer = (frame) => {
-    let changed = this.stale;
-    this.stale = false;
+    let changed = this.staleFrames > 0;
+    if (changed) this.staleFrames--;
     for (const mover of this.movers) changed = mover(frame) || changed;
     return changed;
   };
@@ -52,7 +54,7 @@ function Driver({ children }: { children: ReactNode }): ReactElement {
   const [scene] = useState(() => new Scene());
   const advance = useThree((state) => state.advance);
   const size = useThree((state) => state.size);
-  useEffect(() => scene.invalidate(), [scene, size]);
+  useEffect(() => scene.invalidate(FRAMES_TO_RESIZE), [scene, size]);
   useFrames((frame) => {
     const changed = scene.move(frame);
     if (changed) advance(performance.now() / 1000, false);
