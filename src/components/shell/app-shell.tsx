@@ -11,7 +11,6 @@ import { ProSheet } from '@/components/pro/pro-sheet';
 import { NoSoundSheet } from '@/components/run/no-sound-sheet';
 import { RunKeeper } from '@/components/run/run-keeper';
 import { TEXT_FONTS } from '@/ui/fonts';
-
 import { Toasts } from '@/ui/toast';
 import { color } from '@/ui/tokens';
 
@@ -19,6 +18,13 @@ import { TouchWatcher } from './touch-watcher';
 import { useStartup } from './use-startup';
 
 const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: color.ground } };
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // On iOS the stack's screen decides this, and would make it dark whenever the system is in light mode.
+  statusBarStyle: 'light',
+  // From iOS 26 a swipe anywhere goes back, which would compete with the sliders and with turning the engine.
+  fullScreenGestureEnabled: false,
+} as const;
 
 export function AppShell(): ReactElement {
   const [fontsLoaded, fontError] = useFonts(TEXT_FONTS);
@@ -32,7 +38,7 @@ export function AppShell(): ReactElement {
         <TouchWatcher>
           <RunKeeper />
           <ThemeProvider value={THEME}>
-            <Stack screenOptions={{ headerShown: false }} />
+            <Stack screenOptions={SCREEN_OPTIONS} />
           </ThemeProvider>
           <ProSheet />
           <NoSoundSheet />
