@@ -1,5 +1,5 @@
 import Sqlite from 'better-sqlite3';
-import { Kysely, PostgresDialect, SqliteDialect } from 'kysely';
+import { Kysely, PostgresDialect, sql, SqliteDialect } from 'kysely';
 import { type Migration, Migrator } from 'kysely/migration';
 import pg from 'pg';
 
@@ -20,6 +20,8 @@ export interface Tables {
 }
 
 export type Database = Kysely<Tables>;
+
+export const POSTGRES_ADDRESS = /^postgres(ql)?:\/\//;
 
 const MIGRATIONS: Record<string, Migration> = {
   '001-boards': {
@@ -59,8 +61,13 @@ const MIGRATIONS: Record<string, Migration> = {
 
 function sqlite(file: string): SqliteDialect {
   const database = new Sqlite(file);
+  try {
+    database.pragma('journal_mode = WAL');
+  } catch (error) {
+    // This does not wait for another copy that is making the same change, which then holds for both.
+    if ((error as { code?: string }).code !== 'SQLITE_BUSY') throw error;
+  }
   // A run is on the disk before it is acknowledged.
-  database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
   return new SqliteDialect({ database });
 }
@@ -74,13 +81,18 @@ function postgres(connectionString: string): PostgresDialect {
 
 /** Opens a PostgreSQL address or a SQLite file, and brings it up to date. */
 export async function openDatabase(location: string): Promise<Database> {
-  const db = new Kysely<Tables>({
-    dialect: /^postgres(ql)?:/.test(location) ? postgres(location) : sqlite(location),
-  });
+  const isFile = !POSTGRES_ADDRESS.test(location);
+  const db = new Kysely<Tables>({ dialect: isFile ? sqlite(location) : postgres(location) });
+  // Kysely gives migrations a lock and a transaction on PostgreSQL, and neither on SQLite.
+  if (isFile) await sql`begin immediate`.execute(db);
   const { error } = await new Migrator({
     db,
     provider: { getMigrations: async () => MIGRATIONS },
   }).migrateToLatest();
-  if (error) throw error;
+  if (error) {
+    await db.destroy();
+    throw error;
+  }
+  if (isFile) await sql`commit`.execute(db);
   return db;
 }

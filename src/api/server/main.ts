@@ -1,31 +1,14 @@
-import { z } from 'zod';
-
 import { openDatabase } from './database';
 import { buildServer } from './leaderboard';
-
-const settingsSchema = z
-  .object({
-    HOST: z.string().default('127.0.0.1'),
-    PORT: z.coerce.number().int().min(0).max(65_535).default(8791),
-    DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' }).optional(),
-    DATABASE_FILE: z.string().default('leaderboard.sqlite'),
-    OIDC_ISSUER: z.url().optional(),
-    OIDC_AUDIENCE: z.string().optional(),
-    REQUESTS_PER_MINUTE: z.coerce.number().int().positive().optional(),
-    TRUST_PROXY: z.string().optional(),
-  })
-  .refine((settings) => !settings.OIDC_ISSUER || settings.OIDC_AUDIENCE, {
-    path: ['OIDC_AUDIENCE'],
-    error: 'is needed with OIDC_ISSUER',
-  });
+import { readSettings } from './settings';
 
 async function serve(): Promise<void> {
-  // A setting that is empty is one that is not set.
-  const { data: settings, error } = settingsSchema.safeParse(
-    Object.fromEntries(Object.entries(process.env).filter(([, value]) => value !== '')),
+  const settings = readSettings(process.env);
+  const db = await openDatabase(settings.DATABASE_URL ?? settings.DATABASE_FILE).catch(
+    ({ message, code }: NodeJS.ErrnoException) => {
+      throw new Error(`${settings.DATABASE_URL ? 'DATABASE_URL' : 'DATABASE_FILE'}: ${message || code}`);
+    },
   );
-  if (error) throw new Error(`${error.issues[0].path.join('.')}: ${error.issues[0].message}`);
-  const db = await openDatabase(settings.DATABASE_URL ?? settings.DATABASE_FILE);
   const server = await buildServer({
     db,
     provider: settings.OIDC_ISSUER
@@ -34,7 +17,7 @@ async function serve(): Promise<void> {
     requestsPerMinute: settings.REQUESTS_PER_MINUTE,
     trustProxy: settings.TRUST_PROXY,
   });
-  console.log(`The leaderboard is at ${await server.listen({ host: settings.HOST, port: settings.PORT })}`);
+  const address = await server.listen({ host: settings.HOST, port: settings.PORT });
   for (const signal of ['SIGINT', 'SIGTERM'])
     process.once(
       signal,
@@ -44,6 +27,8 @@ async function serve(): Promise<void> {
           .then(() => db.destroy())
           .then(() => process.exit()),
     );
+  console.log(`The leaderboard is at ${address}`);
+  if (!settings.OIDC_ISSUER) console.error('warning: OIDC_ISSUER is not set, so nobody can sign in');
 }
 
 serve().catch((error: Error) => {
