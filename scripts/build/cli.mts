@@ -4,15 +4,12 @@ import { buildSync } from 'esbuild';
 
 buildSync({
   entryPoints: ['src/api/cli/main.ts'],
-  outdir: 'dist',
-  entryNames: 'cli',
-  outExtension: { '.js': '.mjs' },
-  // The web server is a chunk of its own, so that the other verbs start without loading it.
-  splitting: true,
+  outfile: 'dist/cli.mjs',
   banner: { js: '#!/usr/bin/env node' },
   bundle: true,
   platform: 'node',
   format: 'esm',
+  target: 'node20',
   packages: 'external',
 });
 copyFileSync('build/kernel.wasm', 'dist/kernel.wasm');

@@ -1,7 +1,7 @@
 /**
  * What the project generates. Step NAME runs NAME.mts in this folder when an input has changed or an
- * output is missing.
- * @type {Record<string, { needs?: string[], inputs: string[], outputs: string[] }>}
+ * output is missing. A step that lists no inputs runs whenever it is asked for.
+ * @type {Record<string, { needs?: string[], inputs?: string[], outputs: string[] }>}
  */
 export const STEPS = {
   kernel: { inputs: ['src/core/sim'], outputs: ['build/kernel.wasm'] },
@@ -20,16 +20,14 @@ export const STEPS = {
     inputs: ['build/kernel.wasm', 'src/core/catalog', 'src/core/run', 'src/core/drag'],
     outputs: ['generated/figures.json'],
   },
-  app: {
-    needs: ['web', 'cli'],
-    inputs: ['src', 'assets', 'app.config.ts', 'package-lock.json'],
-    outputs: ['dist/web/index.html'],
-  },
+  // The app depends on the environment as well as on files.
+  app: { needs: ['web', 'cli'], outputs: ['dist/web/index.html'] },
   cli: {
     needs: ['figures'],
     inputs: [
       'generated/figures.json',
       'build/kernel.wasm',
+      'package.json',
       'src/core',
       'src/api/cli',
       'src/api/server/web-app.ts',

@@ -17,6 +17,9 @@ export interface MachineOptions {
   listen?: ListenPosition;
 }
 
+/** The file name that means standard input or output. */
+export const STANDARD_STREAM = '-';
+
 /** Bad input. Its message is the one line that the user sees. */
 export class InputError extends Error {}
 
@@ -25,7 +28,7 @@ export function about<Value>(subject: string, read: () => Value): Value {
   try {
     return read();
   } catch (error) {
-    throw new InputError(`${subject}: ${(error as Error).message.replace(/\s+/g, ' ')}`);
+    throw new InputError(`${subject}: ${(error as Error).message}`, { cause: error });
   }
 }
 
@@ -42,15 +45,33 @@ const toNumber = (text: string): number => (text.trim() === '' ? NaN : Number(te
 export const numberOption = (name: string, text: string, least: number, most: number): number =>
   check(name, between(least, most), toNumber(text));
 
+export const wholeOption = (name: string, text: string, least: number, most: number): number =>
+  check(name, wholeBetween(least, most), toNumber(text));
+
+/** Those of the options given that not every verb and machine has a use for. */
+export const flagsOf = ({ gearbox, clutchMode, driveMode, listen }: MachineOptions): string[] =>
+  [
+    gearbox && '--gearbox',
+    clutchMode && '--clutch-mode',
+    driveMode && '--drive-mode',
+    listen && '--listen',
+  ].filter((flag) => flag !== undefined);
+
+function parseAssignment(assignment: string): [field: string, value: unknown] {
+  const [, field = '', json = ''] = /^([^=]+)=(.*)$/s.exec(assignment) ?? [];
+  try {
+    return [field.trim(), JSON.parse(json)];
+  } catch {
+    throw new InputError(`--set ${assignment}: must be FIELD=JSON, as in boreMm=92 or 'manifold="dual"'`);
+  }
+}
+
 function chooseEngine(name: string, assignments: string[]): EngineDef {
   const id = ENGINE_IDS.find((known) => known === name);
   if (!id)
     throw new InputError(`unknown engine ${JSON.stringify(name)}: choose from ${ENGINE_IDS.join(', ')}`);
-  const changes = assignments.map((assignment) => {
-    const [field, ...value] = assignment.split('=');
-    return [field, about(`--set ${field} needs a JSON value`, () => JSON.parse(value.join('=')) as unknown)];
-  });
-  return about('--set', () => overrideEngine(ENGINES[id], Object.fromEntries(changes)));
+  const changes = Object.fromEntries(assignments.map(parseAssignment));
+  return about('--set', () => overrideEngine(ENGINES[id], changes));
 }
 
 export const gearboxTypesOf = (engine: EngineDef): GearboxType[] =>
@@ -70,6 +91,6 @@ export function chooseMachine(
     clutchMode,
     driveMode,
     listenPos: listen,
-    seed: check('--seed', wholeBetween(0, 2 ** 31 - 1), toNumber(seed)),
+    seed: wholeOption('--seed', seed, 0, 2 ** 31 - 1),
   };
 }

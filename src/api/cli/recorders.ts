@@ -1,32 +1,30 @@
-import { appendFileSync, writeFileSync } from 'node:fs';
-
 import { stringify } from 'csv-stringify/sync';
 import wavefile from 'wavefile';
 
 import { SAMPLE_RATE_HZ } from '@/core/sim/timing';
 
-import { about } from './input';
+import type { Write } from './outputs';
 
 /** Files are written a second at a time, so that a long run needs no more memory than a short one. */
-const ROWS_HELD = 100;
+export const ROWS_PER_S = 100;
 const FULL_SCALE = 32767;
 
 export class CsvRecorder {
   private rows: unknown[][] = [];
 
   constructor(
-    private readonly file: string,
+    private readonly write: Write,
     columns: string[],
   ) {
-    about(file, () => writeFileSync(file, stringify([columns])));
+    write(stringify([columns]));
   }
 
   add(row: unknown[]): void {
-    if (this.rows.push(row) === ROWS_HELD) this.flush();
+    if (this.rows.push(row) === ROWS_PER_S) this.flush();
   }
 
   flush(): void {
-    about(this.file, () => appendFileSync(this.file, stringify(this.rows)));
+    this.write(stringify(this.rows));
     this.rows = [];
   }
 }
@@ -36,7 +34,7 @@ export class WavRecorder {
   private count = 0;
 
   constructor(
-    private readonly file: string,
+    private readonly write: Write,
     frames: number,
   ) {
     const empty = new wavefile.WaveFile();
@@ -44,7 +42,7 @@ export class WavRecorder {
     const header = Buffer.from(empty.toBuffer());
     header.writeUInt32LE(header.length - 8 + 4 * frames, 4);
     header.writeUInt32LE(4 * frames, header.length - 4);
-    about(file, () => writeFileSync(file, header));
+    write(header);
   }
 
   add(left: Float32Array, right: Float32Array): void {
@@ -56,7 +54,7 @@ export class WavRecorder {
   }
 
   flush(): void {
-    about(this.file, () => appendFileSync(this.file, new Uint8Array(this.samples.buffer, 0, 2 * this.count)));
+    this.write(new Uint8Array(this.samples.buffer, 0, 2 * this.count));
     this.count = 0;
   }
 }

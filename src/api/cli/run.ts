@@ -1,16 +1,16 @@
-import { accessSync, constants, existsSync, readFileSync, statSync } from 'node:fs';
-import path from 'node:path';
-
-import { gearboxOf, highestSlot } from '@/core/catalog/cars/cars';
 import type { RigFactory, RigOptions } from '@/core/run/rig';
-import { playScript, scriptSchema } from '@/core/run/script';
+import { playScript } from '@/core/run/script';
 import { FRAMES_PER_TICK } from '@/core/sim/timing';
 
-import { about, check, InputError, numberOption } from './input';
-import { CsvRecorder, WavRecorder } from './recorders';
+import { warnLacking } from './ignored';
+import { flagsOf, type MachineOptions, numberOption } from './input';
+import { withOutputs } from './outputs';
+import { showProgress } from './print';
+import { CsvRecorder, ROWS_PER_S, WavRecorder } from './recorders';
+import { readScript } from './script-file';
 import { COLUMN_NAMES, rowOf, stateOf } from './state';
 
-export interface RunOptions {
+export interface RunOptions extends MachineOptions {
   script: string;
   seconds: string;
   csv?: string;
@@ -18,49 +18,31 @@ export interface RunOptions {
 }
 
 const LONGEST_S = 7200;
-const LARGEST_SCRIPT_BYTES = 20e6;
-
-function readScript(file: string): unknown {
-  if (statSync(file).size > LARGEST_SCRIPT_BYTES) throw new Error('is larger than 20 MB');
-  return JSON.parse(new TextDecoder().decode(readFileSync(file)));
-}
-
-function checkOutputs(script: string, outputs: string[]): void {
-  if (new Set([script, ...outputs].map((file) => path.resolve(file))).size <= outputs.length) {
-    throw new InputError('--script, --csv and --wav must be different files');
-  }
-  for (const file of outputs) {
-    about(file, () => accessSync(existsSync(file) ? file : path.dirname(file), constants.W_OK));
-    if (statSync(file, { throwIfNoEntry: false })?.isDirectory())
-      throw new InputError(`${file}: is a folder`);
-  }
-}
 
 /** Plays a script, writes the files asked for, and returns the last state. */
-export function runScript(
+export async function runScript(
   createRig: RigFactory,
   machine: RigOptions,
-  { script: file, seconds: asked, csv, wav }: RunOptions,
-): object {
-  const { engine, gearbox } = machine;
-  const seconds = numberOption('--seconds', asked, 0.01, LONGEST_S);
-  const slots = engine.kind === 'car' ? highestSlot(gearboxOf(engine.carId, gearbox)) : 0;
-  const script = check(
-    file,
-    scriptSchema(slots),
-    about(file, () => readScript(file)),
-  );
-  checkOutputs(
-    file,
-    [csv, wav].filter((output) => output !== undefined),
-  );
-
+  options: RunOptions,
+): Promise<object> {
+  const seconds = numberOption('--seconds', options.seconds, 0.01, LONGEST_S);
+  const script = await readScript(options.script, machine);
   const rig = createRig(machine);
-  const table = csv === undefined ? undefined : new CsvRecorder(csv, COLUMN_NAMES);
-  const sound =
-    wav === undefined ? undefined : new WavRecorder(wav, Math.round(seconds * 1000) * FRAMES_PER_TICK);
-  playScript(rig, script, seconds, sound?.add.bind(sound), () => table?.add(rowOf(rig)));
-  table?.flush();
-  sound?.flush();
+  withOutputs(options.script, [options.csv, options.wav], ([csv, wav]) => {
+    const table = csv && new CsvRecorder(csv, COLUMN_NAMES);
+    const sound = wav && new WavRecorder(wav, Math.round(seconds * 1000) * FRAMES_PER_TICK);
+    let rows = 0;
+    playScript(rig, script, seconds, sound?.add.bind(sound), () => {
+      table?.add(rowOf(rig));
+      if (++rows % ROWS_PER_S === 0) showProgress(`${rows / ROWS_PER_S} of ${seconds} s`);
+    });
+    showProgress('');
+    table?.flush();
+    sound?.flush();
+  });
+  warnLacking(machine, [
+    ...flagsOf(options),
+    ...script.flatMap((step) => Object.keys(step).concat(step.press ?? [])),
+  ]);
   return stateOf(rig);
 }
