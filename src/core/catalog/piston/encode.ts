@@ -14,6 +14,7 @@ import { displacementL } from './size';
 /** A wave must take longer than a coupling interval to return, and must fit its delay line. */
 const SHORTEST_PIPE_M = 0.2;
 const LONGEST_PIPE_M = 1.6;
+const LONGEST_MID_PIPE_M = 3.3;
 const REFERENCE_BORE_MM = 86;
 const FULL_LOAD_EXHAUST_K = 1100;
 
@@ -105,7 +106,11 @@ function pipeFields(engine: PistonDef): Fields {
     [PistonField.CollectorM]: pipeM(engine, engine.collectorStrokes),
     [PistonField.SilencerM2]: silencerM2(engine),
     [PistonField.Crossover]: engine.collectors.length === 2 ? engine.crossover : 0,
-    [PistonField.SilencerLeak]: engine.silencerLeak,
+    [PistonField.MidPipeM]: Math.min(lengthM(engine, engine.midPipeStrokes), LONGEST_MID_PIPE_M),
+    [PistonField.ResonatorHz]: engine.resonatorHz,
+    [PistonField.SilencerM]: pipeM(engine, engine.silencerStrokes),
+    [PistonField.SilencerAreaRatio]: engine.silencerAreaRatio,
+    [PistonField.SilencerPacking]: engine.silencerPacking,
     [PistonField.TailpipeM]: pipeM(engine, engine.tailpipeStrokes),
   };
 }

@@ -98,8 +98,14 @@ export const pistonShape = {
   backPressureKpa: between(0, 60),
   /** The share of each side's pulses that a balance pipe passes to the other; 0.5 mixes them fully. */
   crossover: between(0, 0.5),
-  /** The silencer's straight-through core, and the tailpipe behind it. */
-  silencerLeak: between(0.02, 0.4),
+  /** From the catalyst to the silencer. Pulses steepen along it, so a longer one rasps more. */
+  midPipeStrokes: between(2, 45),
+  /** The boom that a Helmholtz resonator on that pipe is tuned to take out. */
+  resonatorHz: between(20, 300),
+  /** The silencer's chamber: its length, its area over its pipes', and the share of its length that is packed. */
+  silencerStrokes: between(2, 10),
+  silencerAreaRatio: between(1, 25),
+  silencerPacking: between(0.02, 1),
   tailpipeStrokes: between(2, 16),
 
   /** The whole burn at 4,000 rpm, in a fresh charge and an 86 mm bore. */

@@ -7,7 +7,5 @@ export class SoundFeed {
   readonly cylindersPa: Float64Array = new Float64Array(BLOCK_STEPS);
   /** The speed of a valve that meets its seat in that step; otherwise 0. */
   readonly seatingMS: Float64Array = new Float64Array(BLOCK_STEPS);
-  crankRadS: f64 = 0.0;
-  /** 0–1 of the stall current. */
-  starterCurrent: f64 = 0.0;
+  manifoldPa: f64 = 0.0;
 }

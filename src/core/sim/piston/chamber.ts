@@ -60,12 +60,13 @@ export class Chamber {
     const definition: Float64Array = around.definition;
     const usualKg: f64 =
       (AIR_DENSITY_KG_M3 * definition[PistonField.DisplacementM3]) / definition[PistonField.Cylinders];
+    const liftRatio: f64 = definition[PistonField.LiftRatio];
     this.around = around;
     this.table = table;
     this.primary = primary;
     this.flame = new Flame(definition, around.wiebe, random);
-    this.intakeLobe = new Lobe(definition[PistonField.IntakeValveM2], definition[PistonField.LiftRatio]);
-    this.exhaustLobe = new Lobe(definition[PistonField.ExhaustValveM2], definition[PistonField.LiftRatio]);
+    this.intakeLobe = new Lobe(definition[PistonField.IntakeValveM2], liftRatio, around.making);
+    this.exhaustLobe = new Lobe(definition[PistonField.ExhaustValveM2], liftRatio, around.making);
     this.usualKg = usualKg;
     this.usualMassFactor = pow(usualKg, 0.8);
   }

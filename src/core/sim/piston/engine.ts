@@ -215,9 +215,8 @@ export class PistonEngine {
     interval.resample(intake.throttleKgS, feed.throttleKgS);
     interval.resample(interval.pressurePa, feed.cylindersPa);
     interval.resample(interval.seatingMS, feed.seatingMS);
-    feed.crankRadS = this.shaft.speedRadS;
-    feed.starterCurrent = this.starter.current;
-    this.sound.radiate(firstStep);
+    feed.manifoldPa = intake.pressurePa;
+    this.sound.radiate(this.starter, firstStep);
     this.exhaust.advance(firstStep);
   }
 

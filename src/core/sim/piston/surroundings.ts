@@ -1,4 +1,5 @@
 import { AMBIENT_K } from '../atmosphere';
+import { Random } from '../random';
 import { Ignition, tabulateWiebe } from './flame';
 import { Intake } from './intake';
 import { Interval } from './interval';
@@ -14,6 +15,8 @@ export class Surroundings {
   readonly ignition: Ignition = new Ignition();
   readonly ledger: Ledger = new Ledger();
   readonly wiebe: Float64Array = tabulateWiebe();
+  /** The luck of the foundry. It is the same in every run, since it is the same engine. */
+  readonly making: Random = new Random(0, 0);
   /** The chambers' surface. */
   wallK: f64 = AMBIENT_K;
   /** The part of Hohenberg's heat loss in one step that depends on the piston's speed. */

@@ -1,5 +1,6 @@
 import { PistonField } from '../blocks/definition/piston';
 import { approach, clamp, smoothstep } from '../math';
+import { Random } from '../random';
 import { TICK_S } from '../timing';
 
 /** Past this lift over diameter, the port limits the flow and more lift adds nothing. */
@@ -7,6 +8,9 @@ const SATURATING_LIFT_RATIO: f64 = 0.34;
 const OVERLAP_TOP_CENTRE_DEG: f64 = 360.0;
 const PHASER_DEG_S: f64 = 200.0;
 const SWITCH_HYSTERESIS: f64 = 0.96;
+/** Cast ports, lash and a twisting camshaft make no two cylinders alike, which puts every half order in the sound. */
+const PORT_TOLERANCE: f64 = 0.04;
+const TIMING_TOLERANCE_DEG: f64 = 2.0;
 
 /** One cam lobe and the valves that it works. Angles run from firing top centre. */
 export class Lobe {
@@ -17,15 +21,18 @@ export class Lobe {
   private perDeg: f64 = 1.0;
   private readonly fullAreaM2: f64;
   private readonly fullReach: f64;
+  private readonly lateDeg: f64;
 
-  constructor(fullAreaM2: f64, liftRatio: f64) {
-    this.fullAreaM2 = fullAreaM2;
+  /** `making` decides where within their tolerances this lobe and its port were made. */
+  constructor(fullAreaM2: f64, liftRatio: f64, making: Random) {
+    this.fullAreaM2 = fullAreaM2 * (1.0 + PORT_TOLERANCE * making.signed());
+    this.lateDeg = TIMING_TOLERANCE_DEG * making.signed();
     this.fullReach = liftRatio / SATURATING_LIFT_RATIO;
   }
 
   time(centreDeg: f64, durationDeg: f64, height: f64): void {
-    this.opensDeg = centreDeg - 0.5 * durationDeg;
-    this.closesDeg = centreDeg + 0.5 * durationDeg;
+    this.opensDeg = centreDeg + this.lateDeg - 0.5 * durationDeg;
+    this.closesDeg = centreDeg + this.lateDeg + 0.5 * durationDeg;
     this.perDeg = 1.0 / durationDeg;
     this.height = height;
   }

@@ -32,6 +32,7 @@ test.each(CAR_ENGINE_IDS)('%s has the level and balance of a real exhaust', (id)
   expectBetween(load.level, -20, -10);
   expectBetween(load.level - idle.level, 10, 22);
   expect(idle.band(400, 24000)).toBeGreaterThan(-50);
+  expect(load.band(0, 1)).toBeLessThan(-60);
   expectBetween(load.centroidHz, 200, 1300);
   expectBetween(load.band(1414, 2828) - load.level, -26, -10);
   expectBetween(load.band(2828, 5657) - load.level, -38, -16);

@@ -4,6 +4,7 @@ import { Context } from '../context';
 import { PI, smoothstep, toInt } from '../math';
 import { Random } from '../random';
 import { NoiseBand } from '../sound/noise-band';
+import { JET_Z } from '../sound/positions';
 import { Resonator } from '../sound/resonator';
 import { Source } from '../sound/source';
 import { Tone } from '../sound/tone';
@@ -28,6 +29,7 @@ const RUMBLE_PA_PER_ROOT_W: f64 = 0.0035;
 /** A change of heat release is a monopole: (γ − 1) / 4πc² for each watt a second. */
 const THUMP_PA_PER_W_S: f64 = 2.75e-7;
 const STARTER_BLADE_PASSES: f64 = 62.0;
+const AFT_SHARE: f64 = 0.45;
 const TURBINE_BLADES: f64 = 150.0;
 
 /** Lighthill's law, as the pressure at 1 m. */
@@ -50,10 +52,12 @@ export class JetSound {
   private readonly buzzSaw: BuzzSaw;
   private readonly fanTone: Tone = new Tone();
   private readonly fanOvertone: Tone = new Tone();
+  private readonly aftTone: Tone = new Tone();
   private readonly coreTone: Tone = new Tone();
   private readonly turbineTone: Tone = new Tone();
   private readonly starterTone: Tone = new Tone();
   private readonly fanWakes: NoiseBand;
+  private readonly aftWakes: NoiseBand;
   private readonly coreWakes: NoiseBand;
   private readonly coreJet: NoiseBand;
   private readonly fanJet: NoiseBand;
@@ -71,13 +75,14 @@ export class JetSound {
     this.definition = context.definition;
     this.random = random;
     this.inlet = context.field.addSource(0.0, 1.6, -1.8, -0.6);
-    this.jet = context.field.addSource(0.0, 1.6, 4.0, 0.6);
+    this.jet = context.field.addSource(0.0, 1.6, JET_Z, 0.6);
     this.buzzSaw = new BuzzSaw(
       cycle.low,
       toInt(context.definition[TurbofanField.FanBlades]),
       context.newRandom(),
     );
     this.fanWakes = new NoiseBand(random, 0.8);
+    this.aftWakes = new NoiseBand(random, 0.6);
     this.coreWakes = new NoiseBand(random, 2.0);
     this.coreJet = new NoiseBand(random, 0.5);
     this.fanJet = new NoiseBand(random, 0.5);
@@ -106,6 +111,9 @@ export class JetSound {
     this.fanTone.add(samples, passingRadS, tonePa);
     this.fanOvertone.add(samples, 2.0 * passingRadS, 0.35 * tonePa);
     this.fanWakes.add(samples, (1.3 * passingRadS) / (2.0 * PI), 0.35 * tonePa);
+    // The fan is heard down the bypass duct too, but its shocks travel only forwards.
+    this.aftTone.add(this.jet.samples, passingRadS, AFT_SHARE * tonePa);
+    this.aftWakes.add(this.jet.samples, passingRadS / PI, 0.7 * AFT_SHARE * tonePa);
     this.buzzSaw.add(samples, 0.5 * BUZZ_SAW_PA * diameterM * smoothstep(1.0, 1.22, mach));
 
     const pace: f64 = cycle.high.pace();

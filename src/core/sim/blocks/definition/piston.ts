@@ -53,7 +53,11 @@ export enum PistonField {
   /** The effective area of the catalyst and silencer behind each collector. */
   SilencerM2,
   Crossover,
-  SilencerLeak,
+  MidPipeM,
+  ResonatorHz,
+  SilencerM,
+  SilencerAreaRatio,
+  SilencerPacking,
   TailpipeM,
 
   BurnDeg,
