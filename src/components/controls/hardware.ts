@@ -1,7 +1,8 @@
-import { type BufferGeometry, Group, type Material, Mesh, SphereGeometry } from 'three';
+import { type BufferGeometry, Group, type Material, Mesh, Shape, SphereGeometry } from 'three';
 
-import { FINISHES, paint } from '@/components/engine-view/finishes';
-import { disc, merged, post, slab, times } from '@/components/engine-view/solids';
+import { litBy, METALS, PAINT } from '@/components/engine-view/finishes';
+import { disc, merged, plate, post, profile, ring, slab, spun, times } from '@/components/engine-view/solids';
+import { StudioLight } from '@/components/engine-view/studio-light';
 import { COLUMNS, knobOf } from '@/core/controls/gate';
 import type { Box } from '@/ui/layout';
 
@@ -13,12 +14,38 @@ export interface Hardware {
   pose(value: number, other: number): void;
 }
 
-export const GRIPS = {
-  black: paint('#22252A'),
-  blue: paint('#1650B4'),
-  red: paint('#B81C14'),
-  white: paint('#D8D6CE'),
-};
+const LIGHT = new StudioLight();
+const FINISHES = litBy(LIGHT, { ...METALS, brushed: { color: '#B9BEC6', metalness: 1, roughness: 0.5 } });
+
+export const GRIPS = litBy(LIGHT, {
+  black: { ...PAINT, color: '#22252A' },
+  blue: { ...PAINT, color: '#1650B4' },
+  red: { ...PAINT, color: '#B81C14' },
+  white: { ...PAINT, color: '#D8D6CE' },
+});
+
+/** Shades a flat part as if it were curved to these radii. Seen from straight ahead, a flat one is all one tone. */
+function crowned(part: BufferGeometry, acrossRadius: number, downRadius: number): BufferGeometry {
+  const { position, normal } = part.attributes;
+  for (let i = 0; i < position.count; i++)
+    normal.setXY(
+      i,
+      normal.getX(i) + position.getX(i) / acrossRadius,
+      normal.getY(i) + position.getY(i) / downRadius,
+    );
+  part.normalizeNormals();
+  return part;
+}
+
+/** One in each corner of a rectangle. */
+const screws = (width: number, height: number, z: number): BufferGeometry[] =>
+  times(4, (i) =>
+    spun(profile('3.2,0 2.6,1.2 1.3,1.5 0,0.3'), 10).translate(
+      ((i % 2) - 0.5) * width,
+      (i < 2 ? 0.5 : -0.5) * height,
+      z,
+    ),
+  );
 
 function group(...parts: [Material, ...BufferGeometry[]][]): Group {
   return new Group().add(...parts.map(([material, ...pieces]) => new Mesh(merged(pieces), material)));
@@ -27,17 +54,26 @@ function group(...parts: [Material, ...BufferGeometry[]][]): Group {
 export function pedal({ width, height }: Box, tall: boolean): Hardware {
   const [across, down] = [0.78 * width, (tall ? 0.82 : 0.56) * height];
   const rows = Math.round(down / 15);
-  const studs = times(3 * rows, (i) =>
-    disc(3.4, 4, 10).translate(
-      ((i % 3) - 1) * across * 0.27,
-      ((Math.floor(i / 3) + 0.5) / rows - 0.5) * (down - 12),
-      5,
-    ),
-  );
+  const holes = (make: () => BufferGeometry): BufferGeometry[] =>
+    times(3 * rows, (i) =>
+      make().translate(
+        ((i % 3) - 1) * across * 0.27,
+        ((Math.floor(i / 3) + 0.5) / rows - 0.5) * (down - 12),
+        4.6,
+      ),
+    );
   const pad = group(
-    [FINISHES.forged, slab(across, down, 9, 4.4)],
-    [FINISHES.rubber, ...studs],
-    [FINISHES.cast, slab(11, 0.9 * height - down / 2, 8).translate(0, 0.45 * height - down / 4, -9)],
+    [
+      FINISHES.brushed,
+      crowned(slab(across, down, 9, 4.4), 3 * across, 1.3 * down),
+      ...holes(() => spun(profile('4.8,0 3.4,1.2'), 14)),
+    ],
+    [
+      FINISHES.rubber,
+      ...holes(() => disc(3.5, 1, 14)),
+      slab(across + 4, down + 4, 10, 5).translate(0, 0, -5),
+    ],
+    [FINISHES.iron, post(6, 0.9 * height - down / 2).translate(0, 0.45 * height - down / 4, -9)],
   );
   const restY = down / 2 - 0.38 * height;
   return {
@@ -55,22 +91,30 @@ export const gatePitch = ({ width, height }: Box): [number, number] => [0.27 * w
 
 export function shifter(box: Box, gears: number): Hardware {
   const [across, down] = gatePitch(box);
+  const slot = (x: number, y: number): BufferGeometry =>
+    slab(x + 13, y + 13, 13, 6.5)
+      .scale(1, 1, 0.05)
+      .translate(0, 0, 5.2);
   const slots = times(gears, (i) => knobOf(i + 1)).map(({ column, row }) =>
-    slab(13, down + 12, 3, 1.4).translate((column - 1) * across, (-row * down) / 2, 4),
+    slot(0, down).translate((column - 1) * across, (-row * down) / 2, 0),
   );
-  const plate = group(
-    [FINISHES.forged, slab(0.9 * box.width, 0.96 * box.height, 10, 5)],
-    [FINISHES.rubber, ...slots, slab((COLUMNS - 1) * across + 13, 13, 3, 1.4).translate(0, 0, 4)],
+  const [width, height] = [0.9 * box.width, 0.96 * box.height];
+  const gate = group(
+    [
+      FINISHES.brushed,
+      crowned(slab(width, height, 10, 5), 2.2 * width, 2.4 * height),
+      ...screws(width - 17, height - 17, 5),
+    ],
+    [FINISHES.rubber, ...slots, slot((COLUMNS - 1) * across, 0)],
   );
   const radius = 0.15 * box.height;
-  const lever = group([
-    FINISHES.machined,
-    disc(4.5, 60, 10).translate(0, 0, 30),
-    new SphereGeometry(radius, 24, 16).translate(0, 0, 60),
-  ]);
-  plate.rotation.x = -0.12;
+  const lever = group(
+    [FINISHES.machined, disc(4.5, 60, 10).translate(0, 0, 30), ring(0.55 * radius, 0.9, 60 + 0.84 * radius)],
+    [GRIPS.black, new SphereGeometry(radius, 28, 20).translate(0, 0, 60)],
+  );
+  gate.rotation.x = -0.12;
   return {
-    root: new Group().add(plate, lever),
+    root: new Group().add(gate, lever),
     pose(column, row) {
       lever.position.set((column - 1) * across, -row * down, 0);
       lever.rotation.set(-0.14 + 0.1 * row, 0.12 * (column - 1), 0);
@@ -79,9 +123,15 @@ export function shifter(box: Box, gears: number): Hardware {
 }
 
 export function paddle({ width, height }: Box, side: number): Hardware {
+  const [x, y] = [side * width, 0.45 * height];
+  const shape = new Shape()
+    .moveTo(0.16 * x, -0.4 * y)
+    .quadraticCurveTo(0.3 * x, -0.6 * y, 0.32 * x, -0.95 * y)
+    .bezierCurveTo(0.85 * x, -1.25 * y, 0.95 * x, 1.3 * y, 0.26 * x, 0.95 * y)
+    .quadraticCurveTo(0.28 * x, 0.6 * y, 0.16 * x, 0.4 * y);
   const blade = group(
-    [FINISHES.forged, slab(0.66 * width, 0.92 * height, 9, 4.4).translate(side * 0.42 * width, 0, 0)],
-    [FINISHES.cast, slab(0.3 * width, 0.24 * height, 8).translate(side * 0.08 * width, 0, -6)],
+    [FINISHES.brushed, crowned(plate(shape, 8, 2, 20), 5 * width, 1.5 * height)],
+    [FINISHES.iron, slab(0.3 * width, 0.24 * height, 8).translate(side * 0.08 * width, 0, -6)],
   );
   blade.position.x = -side * 0.4 * width;
   return {
@@ -109,7 +159,8 @@ export function lever(box: Box, grip: keyof typeof GRIPS, marks: number[]): Hard
     ...marks.map((mark) => slab(24, 2.6, 2).translate(-16, (mark - 0.5) * reach, 8)),
   ];
   const housing = group(
-    [FINISHES.cast, slab(width - 6, height - 22, 16, 7)],
+    [FINISHES.iron, crowned(slab(width - 6, height - 22, 16, 7), Infinity, 1.6 * height)],
+    [FINISHES.forged, ...screws(width - 24, height - 42, 8)],
     [FINISHES.rubber, slab(11, reach + 18, 3, 1.4).translate(0, 0, 7.5)],
     [GRIPS.white, ...notches],
   );

@@ -4,8 +4,8 @@ import type { EngineLook } from '@/core/catalog/looks';
 import { floorUnder } from './floor';
 import { JetModel } from './jet/jet-model';
 import type { Model } from './model';
-import { CarModel } from './piston/car-model';
-import { RadialModel } from './piston/radial-model';
+import { CarModel } from './piston/car/car-model';
+import { RadialModel } from './piston/radial/radial-model';
 
 export function buildModel(engine: EngineDef, look: EngineLook): Model {
   const model =

@@ -1,6 +1,6 @@
 import { CircleGeometry, Mesh, ShaderMaterial } from 'three';
 
-import type { Framing } from './model';
+import type { Framing } from './framing';
 
 const FLOOR = new ShaderMaterial({
   transparent: true,

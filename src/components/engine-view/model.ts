@@ -1,32 +1,23 @@
 import {
+  Box3,
   type BufferGeometry,
+  Color,
   Group,
   InstancedMesh,
   type Material,
   Mesh,
   type Object3D,
-  type Vector3,
 } from 'three';
 
 import type { Frame } from '@/components/frames/scheduler';
 import { ALLOY_COLORS, COVER_COLORS, type EngineLook } from '@/core/catalog/looks';
 
-import { alloy, FINISHES, forCopies, paint } from './finishes';
-import { merged } from './solids';
+import { ENGINE_LIGHT, FINISHES, forCopies } from './finishes';
+import type { Framing } from './framing';
+import { type Occlusion, occlusionOf } from './occlusion';
+import { type Parts, solidsOf } from './parts';
 
-type Finish = keyof typeof FINISHES | 'cover' | 'header';
-export type Parts = Partial<Record<Finish, BufferGeometry[]>>;
-
-/** How the camera should first see a model. */
-export interface Framing {
-  centre: Vector3;
-  /** Half the width and height that must be in view. */
-  halfWidth: number;
-  halfHeight: number;
-  floorY: number;
-  polarRad: number;
-  azimuthRad: number;
-}
+const SCORCHED = new Color('#4A3524');
 
 /** A part that turns less than this in a frame is drawn sharp. */
 const SHARP_RAD = 0.35;
@@ -58,54 +49,60 @@ export class Copies extends InstancedMesh {
   }
 }
 
-/** An engine in 3D. It owns its geometry, and the materials of its look. */
+/** An engine in 3D. It owns its geometry, and shares its materials. */
 export abstract class Model {
   readonly root = new Group();
   abstract readonly framing: Framing;
-  protected readonly finishes;
-  private readonly owned: Material[];
+  protected readonly castings: BufferGeometry[];
+  /** Of the castings. */
+  protected readonly bounds: Box3;
+  protected readonly alloy: Color;
+  private readonly paint: Color;
+  private readonly occlusion: Occlusion;
 
-  constructor(look: EngineLook) {
-    this.finishes = {
-      ...FINISHES,
-      cover: paint(COVER_COLORS[look.coverColor]),
-      header: alloy(ALLOY_COLORS[look.headerAlloy]),
-    };
-    this.owned = [this.finishes.cover, this.finishes.header];
+  /** `castings` are the parts that stand still. They shade each other and all that moves. */
+  constructor(look: EngineLook, castings: Parts) {
+    const group = this.assemble(castings);
+    this.bounds = new Box3().setFromObject(group);
+    this.castings = group.children.map((mesh) => (mesh as Mesh).geometry);
+    this.occlusion = occlusionOf(this.castings, this.bounds);
+    this.paint = new Color(COVER_COLORS[look.coverColor]);
+    this.alloy = new Color(ALLOY_COLORS[look.headerAlloy]);
   }
 
-  /** Sets every part as the run has it, and returns a number that changes whenever the picture does. */
-  abstract pose(frame: Frame): number;
+  /** Readies it to be drawn as the run has it, and returns a number that changes whenever the picture does. */
+  pose(frame: Frame): number {
+    FINISHES.cover.color.copy(this.paint);
+    FINISHES.outlet.color.copy(this.alloy);
+    ENGINE_LIGHT.shadeBy(this.occlusion);
+    ENGINE_LIGHT.fire.w = 0;
+    const state = this.move(frame);
+    // Metal that glows looks dull beside its own light.
+    FINISHES.header.color.lerpColors(this.alloy, SCORCHED, Math.min(8 * FINISHES.header.emissive.r, 1));
+    return state;
+  }
 
   dispose(): void {
     this.root.traverse((part) => {
       if (part instanceof Mesh) part.geometry.dispose();
       if (part instanceof InstancedMesh) part.dispose();
     });
-    for (const material of this.owned) material.dispose();
+    this.occlusion.texture.dispose();
   }
 
   /** Adds parts that move as one, in a mesh for each finish. */
-  protected assemble(parts: Parts, parent: Object3D = this.root): Group {
+  assemble(parts: Parts, parent: Object3D = this.root): Group {
     const group = new Group();
-    for (const [name, pieces] of Object.entries(parts))
-      if (pieces.length > 0) group.add(new Mesh(merged(pieces), this.finishes[name as Finish]));
+    for (const [name, solid] of solidsOf(parts)) group.add(new Mesh(solid, FINISHES[name]));
     parent.add(group);
     return group;
   }
 
-  protected copies(geometry: BufferGeometry, material: Material, count: number): Copies {
-    const copies = new Copies(
-      geometry,
-      this.owned.includes(material) ? material : forCopies(material),
-      count,
-    );
+  copies(geometry: BufferGeometry, material: Material, count: number): Copies {
+    const copies = new Copies(geometry, forCopies(material), count);
     this.root.add(copies);
     return copies;
   }
 
-  protected own<Owned extends Material>(material: Owned): Owned {
-    this.owned.push(material);
-    return material;
-  }
+  protected abstract move(frame: Frame): number;
 }

@@ -3,7 +3,7 @@ import { type Camera } from 'three';
 import { frames } from '@/components/frames/use-frames';
 import { clamp, RAD_PER_DEG } from '@/core/sim/math';
 
-import type { Framing } from './model';
+import type { Framing } from './framing';
 
 export const FOV_DEG = 24;
 const RAD_PER_POINT = 0.01;
@@ -34,7 +34,7 @@ export class Orbit {
   ): void {
     const distance =
       Math.max(halfHeight, halfWidth / aspect) / Math.tan((FOV_DEG / 2) * RAD_PER_DEG) / this.zoom +
-      0.3 * halfWidth;
+      0.15 * halfWidth;
     camera.position
       .setFromSphericalCoords(distance, polarRad + this.polarRad, azimuthRad + this.azimuthRad)
       .add(centre);

@@ -1,6 +1,6 @@
 import type { EngineLook } from '@/core/catalog/looks';
 
-import type { Parts } from './model';
+import type { Parts } from './parts';
 import { type Profile, spun, times } from './solids';
 
 /** An aircraft's nose cone, in the look's cover shape. Its base is at the origin and its tip towards +z. */

@@ -26,7 +26,7 @@ export const COVER_COLORS = {
   black: '#1E2024',
   silver: '#B4BAC2',
 };
-export const ALLOY_COLORS = { stainless: '#C9C6BE', titanium: '#7F86C8', inconel: '#B98A4E' };
+export const ALLOY_COLORS = { stainless: '#C9C6BE', titanium: '#7D8FB8', inconel: '#B98A4E' };
 
 type Choices = [
   EngineLook['coverColor'],

@@ -30,10 +30,11 @@ const FRAGMENT = /* glsl */ `
     float fade = (1.0 - along) * (1.0 - along);
     float sheath = (1.0 - smoothstep(0.7, 1.15, r)) * (0.35 + 0.65 * r);
     // Gas is compressed, and so glows again, behind the shock that ends each cell.
-    float diamond = cell > 0.0 ? smoothstep(0.0, 0.3, 0.8 * (1.0 - abs(phase - 0.62) * 2.9) - r) : 0.0;
-    vec3 flame = mix(vec3(1.5, 0.5, 0.12), vec3(0.45, 0.32, 1.25), smoothstep(0.02, 0.5, along));
+    float knot = length(vec2((phase - 0.55) * (phase < 0.55 ? 5.0 : 2.3), 1.5 * r)) + 0.8 * r * abs(phase - 0.55);
+    float diamond = cell > 0.0 ? pow(max(1.0 - knot, 0.0), 1.5) : 0.0;
+    vec3 flame = mix(vec3(1.9, 0.62, 0.14), vec3(0.3, 0.3, 1.3), smoothstep(0.05, 0.75, along + 0.3 * r * r));
     return fade * (sheath * (heat * flame + haze * vec3(0.3, 0.36, 0.45) * (1.0 + 0.8 * eddy))
-      + diamond * (heat * vec3(7.0, 4.0, 1.9) + haze * vec3(1.0, 1.3, 2.0)));
+      + diamond * (heat * vec3(13.0, 7.0, 3.6) + haze * vec3(1.0, 1.3, 2.0)));
   }
 
   void main() {
@@ -51,9 +52,7 @@ const FRAGMENT = /* glsl */ `
     gl_FragColor = vec4(light, max(light.r, max(light.g, light.b)));
   }`;
 
-const uniformsOf = (): Record<'radius' | 'reach' | 'cell' | 'heat' | 'haze' | 'drift', { value: number }> & {
-  eye: { value: Vector3 };
-} => ({
+const UNIFORMS = {
   eye: { value: new Vector3() },
   radius: { value: 0 },
   reach: { value: 1 },
@@ -61,35 +60,35 @@ const uniformsOf = (): Record<'radius' | 'reach' | 'cell' | 'heat' | 'haze' | 'd
   heat: { value: 0 },
   haze: { value: 0 },
   drift: { value: 0 },
+};
+
+const GLOWING_GAS = new ShaderMaterial({
+  uniforms: UNIFORMS,
+  vertexShader: VERTEX,
+  fragmentShader: FRAGMENT,
+  side: BackSide,
+  transparent: true,
+  depthWrite: false,
+  blending: CustomBlending,
+  blendSrc: OneFactor,
+  blendDst: OneFactor,
 });
 
 /** The jet as a glowing volume. Its length, colour and shock cells are the run's. */
 export class Plume extends Mesh<CylinderGeometry, ShaderMaterial> {
-  private readonly uniforms = uniformsOf();
-
   constructor() {
     super(
       new CylinderGeometry(WIDEST_M, WIDEST_M, LONGEST_M, 12)
         .rotateX(Math.PI / 2)
         .translate(0, 0, -LONGEST_M / 2),
+      GLOWING_GAS,
     );
-    this.material = new ShaderMaterial({
-      uniforms: this.uniforms,
-      vertexShader: VERTEX,
-      fragmentShader: FRAGMENT,
-      side: BackSide,
-      transparent: true,
-      depthWrite: false,
-      blending: CustomBlending,
-      blendSrc: OneFactor,
-      blendDst: OneFactor,
-    });
     this.onBeforeRender = (_renderer, _scene, camera) =>
-      void this.worldToLocal(this.uniforms.eye.value.copy(camera.position));
+      void this.worldToLocal(UNIFORMS.eye.value.copy(camera.position));
   }
 
   follow(snapshot: Float64Array, aheadS: number): void {
-    const { radius, reach, cell, heat, haze, drift } = this.uniforms;
+    const { radius, reach, cell, heat, haze, drift } = UNIFORMS;
     const velocityMS = snapshot[TurbofanSnap.JetVelocityMS];
     const totalK = snapshot[TurbofanSnap.JetTemperatureK];
     radius.value = snapshot[TurbofanSnap.NozzleDiameterM] / 2;
