@@ -95,6 +95,24 @@ const PARTS: Record<string, (app: App) => Promise<void>> = {
       await state('5-past-a-limit');
     }
   },
+  async levels(app) {
+    for (const [[id, instrument], language] of inEachLanguage([
+      ['airliner', 'n1'],
+      ['fighter', 'ftit'],
+      ['radial9', 'engineGauge'],
+    ] as const)) {
+      const level = language === 'en' ? 'Lab' : 'Engineer';
+      await app.open({ selectedEngineId: id, language, level }, { records: PRO });
+      await app.tap(app.page.getByTestId('start'));
+      await app.page.getByTestId('skip').click();
+      await app.until(Snap.Phase, '=== 3');
+      await app.push('throttle', 0.9);
+      await app.wait(9);
+      await shoot(app, `level-${id}-${language}`);
+      await app.page.getByTestId(instrument).click();
+      await shoot(app, `level-${id}-enlarged-${language}`);
+    }
+  },
   async screens(app) {
     const { page } = app;
     for (const language of LANGUAGES) {

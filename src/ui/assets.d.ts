@@ -1,10 +1,15 @@
-// Metro turns an imported font into an asset reference.
+// Metro turns an imported font or picture into an asset reference.
 declare module '*.otf' {
   const asset: number;
   export default asset;
 }
 
 declare module '*.ttf' {
+  const asset: number;
+  export default asset;
+}
+
+declare module '*.webp' {
   const asset: number;
   export default asset;
 }

@@ -11,6 +11,9 @@ export interface DisplayControls {
   toggle: Part['action'];
 }
 
+/** A frame that is taller than its keys has room for screws. */
+const KEYS_HEIGHT = 200;
+
 /** The multifunction display, with a bezel key for each page. */
 export function fighterGlassDesign(
   panel: FighterInstruments,
@@ -18,34 +21,38 @@ export function fighterGlassDesign(
   { page, choose, toggle }: DisplayControls,
 ): Design {
   const ink = night ? '#22B845' : '#3DFF6A';
-  const picture = PICTURES[page](panel, ink);
   const { rpm, ftit, fuelFlow, nozzle } = panel.gauges;
-  const frame: Part = {
-    width: 316,
-    height: 282,
+  const frame = (width: number, height: number): Part => ({
+    width,
+    height,
     face(pen) {
-      pen.rect(
-        -158,
-        -141,
-        316,
-        282,
-        { colors: night ? ['#171918', '#0A0B0A'] : ['#3B3E42', '#17181A'], from: [0, -141], to: [0, 141] },
-        16,
-      );
-      for (const y of [-126, 126]) screw(pen, -143, y, 5, night);
+      const [x, y] = [-width / 2, -height / 2];
+      const colors = night ? ['#171918', '#0A0B0A'] : ['#3B3E42', '#17181A'];
+      pen.rect(x, y, width, height, { colors, from: [0, y], to: [0, -y] }, 16);
+      if (height > KEYS_HEIGHT) for (const side of [-1, 1]) screw(pen, x + 15, side * (y + 15), 5, night);
     },
-  };
-  const screen: Part = {
-    width: 250,
-    height: 258,
-    topic: 'display',
-    spoken: () =>
-      `N2 ${rpm.digits} %, FTIT ${ftit.digits} °C, ${fuelFlow.digits} lb/h, NOZ ${nozzle.digits} %`,
-    face(pen) {
-      pen.rect(-125, -129, 250, 258, { colors: ['#03140A', '#010402'], from: [0, 0], to: 180 }, 10);
-      picture.face?.(pen);
-    },
-    live: picture.live,
+  });
+  const screen = (width: number, height: number): Part => {
+    const picture = PICTURES[page](panel, ink, width > height);
+    return {
+      width,
+      height,
+      topic: 'display',
+      spoken: () =>
+        `N2 ${rpm.digits} %, FTIT ${ftit.digits} °C, ${fuelFlow.digits} lb/h, NOZ ${nozzle.digits} %`,
+      face(pen) {
+        pen.rect(
+          -width / 2,
+          -height / 2,
+          width,
+          height,
+          { colors: ['#03140A', '#010402'], from: [0, 0], to: 0.72 * width },
+          10,
+        );
+        picture.face(pen);
+      },
+      live: picture.live,
+    };
   };
   const keys = PAGES.map((name): Part => ({
     width: 46,
@@ -74,11 +81,22 @@ export function fighterGlassDesign(
         width: 406,
         height: 290,
         parts: [
-          [frame, 162, 145],
-          [screen, 184, 145],
+          [frame(316, 282), 162, 145],
+          [screen(250, 258), 184, 145],
           ...keys.map((key, i): Placement => [key, 32, 75 + 70 * i]),
           [lamps, 363, 90],
           [chooser, 363, 240, 0.76],
+        ],
+      },
+      {
+        width: 612,
+        height: 194,
+        parts: [
+          [frame(506, 186), 257, 97],
+          [screen(436, 170), 283, 97],
+          ...keys.map((key, i): Placement => [key, 35, 39 + 58 * i]),
+          [lamps, 561, 76, 0.9],
+          [chooser, 561, 170, 0.8],
         ],
       },
     ],

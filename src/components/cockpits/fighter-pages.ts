@@ -5,12 +5,12 @@ import type { Pen } from '@/ui/draw/pen';
 
 import type { Part } from './design';
 
-// Each page draws about the middle of a screen 250 wide and 250 tall.
+// Each page draws about the middle of a screen: 250 by 258, or 436 by 170 when it is wide.
 
 export const PAGES = ['DATA', 'ENG', 'TRND'] as const;
 export type Page = (typeof PAGES)[number];
 
-type Picture = Pick<Part, 'face' | 'live'>;
+type Picture = Required<Pick<Part, 'face' | 'live'>>;
 
 const MONO = { font: 'mono' } as const;
 const ROWS: [string, FighterGauge][] = [
@@ -27,6 +27,14 @@ const ROWS: [string, FighterGauge][] = [
   ['EPR', 'pressureRatio'],
   ['CDP', 'compressorPressure'],
   ['TDP', 'turbinePressure'],
+];
+const BESIDE_ENGINE: [string, FighterGauge][] = [
+  ['N1', 'n1'],
+  ['N2', 'rpm'],
+  ['FTIT', 'ftit'],
+  ['FF', 'fuelFlow'],
+  ['NOZ', 'nozzle'],
+  ['LBF', 'thrust'],
 ];
 const TREND_SCALES = {
   rpm: ['N2', 100],
@@ -49,25 +57,20 @@ function value(
   pen.text(digits, x, y, 14, level === 'normal' ? ink : '#000', { font: 'monoBold', align: 1 });
 }
 
-const data = (panel: FighterInstruments, ink: string): Picture => ({
-  face: (pen) =>
-    ROWS.forEach(([label], i) => pen.text(label, -78, 18.4 * (i - 6), 13, ink, { ...MONO, align: 0 })),
-  live: (pen) => ROWS.forEach(([, name], i) => value(pen, panel, name, 84, 18.4 * (i - 6), ink)),
-});
+function data(panel: FighterInstruments, ink: string, wide: boolean): Picture {
+  const x = (i: number): number => (wide ? 210 * Math.floor(i / 7) - 108 : 0);
+  const y = (i: number): number => (wide ? 22 * ((i % 7) - 3) : 18.4 * (i - 6));
+  return {
+    face: (pen) =>
+      ROWS.forEach(([label], i) => pen.text(label, x(i) - 78, y(i), 13, ink, { ...MONO, align: 0 })),
+    live: (pen) => ROWS.forEach(([, name], i) => value(pen, panel, name, x(i) + 84, y(i), ink)),
+  };
+}
 
-function engine(panel: FighterInstruments, ink: string): Picture {
+function cutaway(panel: FighterInstruments, ink: string): Picture {
   const { nozzle, segments, segmentCount } = panel.gauges;
-  const shown: [string, FighterGauge, number, number][] = [
-    ['N1', 'n1', -108, -102],
-    ['N2', 'rpm', -108, -82],
-    ['FTIT', 'ftit', 6, -102],
-    ['FF', 'fuelFlow', 6, -82],
-    ['NOZ', 'nozzle', -108, 104],
-    ['LBF', 'thrust', 6, 104],
-  ];
   return {
     face(pen) {
-      shown.forEach(([label, , x, y]) => pen.text(label, x, y, 13, ink, { ...MONO, align: 0 }));
       pen.shape(
         'M-112-44H-78L-62-38H58M-112 24H-78L-62 18H58M-112-44V24M-116-10L-104-17V-3ZM-74-34L-36-24H-16L4-32M-74 14L-36 4H-16L4 12',
         ink,
@@ -79,7 +82,6 @@ function engine(panel: FighterInstruments, ink: string): Picture {
       pen.text('AB', -108, 68, 13, ink, { ...MONO, align: 0 });
     },
     live(pen) {
-      shown.forEach(([, name, x, y]) => value(pen, panel, name, x + 100, y, ink));
       const half = along(
         [
           [0, 15],
@@ -122,25 +124,47 @@ function engine(panel: FighterInstruments, ink: string): Picture {
   };
 }
 
-function trend(panel: FighterInstruments, ink: string): Picture {
-  const top = (i: number): number => -116 + 55 * i;
-  const x = (agoS: number): number => 110 - (220 * agoS) / TREND_S;
+function engine(panel: FighterInstruments, ink: string, wide: boolean): Picture {
+  const picture = cutaway(panel, ink);
+  const middle: [number, number] = wide ? [72, -14] : [0, 0];
+  const x = (i: number): number => (wide ? -194 : 114 * (i % 2) - 108);
+  const y = (i: number): number => (wide ? 25 * (i - 2.5) : [-102, -82, 104][Math.floor(i / 2)]);
   return {
     face(pen) {
-      TRENDS.forEach((name, i) => {
-        pen.text(TREND_SCALES[name][0], -110, top(i) + 7, 12, ink, { ...MONO, align: 0 });
-        pen.rect(-110, top(i) + 16, 220, 35, `${ink}55`, 0, 1);
-        for (const agoS of [15, 30, 45]) pen.line(x(agoS), top(i) + 16, x(agoS), top(i) + 51, `${ink}33`, 1);
-      });
-      for (const agoS of [60, 30, 0])
-        pen.text(`${-agoS} S`, x(agoS), 112, 10, ink, { ...MONO, align: 1 - agoS / 60 });
+      BESIDE_ENGINE.forEach(([label], i) => pen.text(label, x(i), y(i), 13, ink, { ...MONO, align: 0 }));
+      pen.at(...middle, () => picture.face(pen));
     },
+    live(pen) {
+      BESIDE_ENGINE.forEach(([, name], i) => value(pen, panel, name, x(i) + 100, y(i), ink));
+      pen.at(...middle, () => picture.live(pen));
+    },
+  };
+}
+
+function trend(panel: FighterInstruments, ink: string, wide: boolean): Picture {
+  const [width, height, columns] = wide ? [194, 48, 2] : [220, 35, 1];
+  const top = (i: number): number => (wide ? -77 : -116) + (height + 20) * Math.floor(i / columns);
+  const right = (i: number): number => (wide ? 212 * (i % 2) - 9 : 110);
+  const x = (i: number, agoS: number): number => right(i) - (width * agoS) / TREND_S;
+  const foot = (i: number): number => top(i) + 16 + height;
+  return {
+    face: (pen) =>
+      TRENDS.forEach((name, i) => {
+        pen.text(TREND_SCALES[name][0], x(i, TREND_S), top(i) + 7, 12, ink, { ...MONO, align: 0 });
+        pen.rect(x(i, TREND_S), foot(i) - height, width, height, `${ink}55`, 0, 1);
+        for (const agoS of [15, 30, 45])
+          pen.line(x(i, agoS), foot(i) - height, x(i, agoS), foot(i), `${ink}33`, 1);
+        if (i < TRENDS.length - columns) return;
+        for (const agoS of [60, 30, 0])
+          pen.text(`${-agoS} S`, x(i, agoS), foot(i) + 12, 10, ink, { ...MONO, align: 1 - agoS / 60 });
+      }),
     live: (pen) =>
       TRENDS.forEach((name, i) => {
-        value(pen, panel, name, 110, top(i) + 7, ink);
-        const y = (amount: number): number => top(i) + 50 - 33 * Math.min(amount / TREND_SCALES[name][1], 1);
+        value(pen, panel, name, right(i), top(i) + 7, ink);
+        const y = (amount: number): number =>
+          foot(i) - 1 - (height - 2) * Math.min(amount / TREND_SCALES[name][1], 1);
         pen.polyline(
-          panel.trend.map((point) => ({ x: x(panel.timeS - point.timeS), y: y(point[name]) })),
+          panel.trend.map((point) => ({ x: x(i, panel.timeS - point.timeS), y: y(point[name]) })),
           ink,
           1.6,
         );

@@ -16,9 +16,8 @@ import { frames } from '@/components/frames/use-frames';
 import type { EngineDef } from '@/core/catalog/engines';
 
 import { buildModel } from './build-model';
-import { FOV_DEG, Orbit } from './orbit';
-
-const CAMERA = { fov: FOV_DEG, near: 0.5, far: 200 };
+import { aim, CAMERA } from './framing';
+import { Orbit } from './orbit';
 
 interface EngineViewProps {
   engine: EngineDef;
@@ -36,7 +35,7 @@ function Studio({ engine, filter, orbit }: EngineViewProps & { orbit: Orbit }): 
   useSceneFrames((frame) => {
     const before = shown.current;
     shown.current = model.pose(filter?.(frame) ?? frame) + orbit.moves;
-    orbit.aim(camera, model.framing, size.width / size.height);
+    aim(camera, model.framing, size.width / size.height, orbit);
     return shown.current !== before;
   });
   return <primitive object={model.root} />;

@@ -52,7 +52,6 @@ export const FINISHES = litBy(ENGINE_LIGHT, {
   /** For where a part was, earlier in the same frame. */
   blur: { ...TRAIL, opacity: 0.12 },
   bladeBlur: { ...TRAIL, opacity: 0.45 },
-  propellerBlur: TRAIL,
 });
 
 const twins = new Map<Material, Material>();

@@ -1,4 +1,15 @@
-import { Box2, type Box3, type BufferGeometry, Matrix4, Object3D, Vector2, Vector3 } from 'three';
+import {
+  Box2,
+  type Box3,
+  type BufferGeometry,
+  type Camera,
+  Matrix4,
+  Object3D,
+  Vector2,
+  Vector3,
+} from 'three';
+
+import { RAD_PER_DEG } from '@/core/sim/math';
 
 /** How the camera should first see a model. */
 export interface Framing {
@@ -11,6 +22,13 @@ export interface Framing {
   azimuthRad: number;
 }
 
+export interface CameraOffset {
+  polarRad: number;
+  azimuthRad: number;
+  zoom: number;
+}
+
+export const CAMERA = { fov: 24, near: 0.5, far: 200 };
 /** The camera stands about this many of a model's diagonals away. */
 const USUAL_DISTANCE = 1.7;
 const MARGIN = 1.07;
@@ -37,4 +55,15 @@ export function framingOf(
   const [halfWidth, halfHeight] = seen.getSize(flat).multiplyScalar(MARGIN / 2);
   const centre = new Vector3(...seen.getCenter(flat)).applyMatrix4(fromView);
   return { centre, halfWidth, halfHeight, floorY: bounds.min.y, polarRad, azimuthRad };
+}
+
+export function aim(camera: Camera, framing: Framing, aspect: number, offset: CameraOffset): void {
+  const { centre, halfWidth, halfHeight, polarRad, azimuthRad } = framing;
+  const distance =
+    Math.max(halfHeight, halfWidth / aspect) / Math.tan((CAMERA.fov / 2) * RAD_PER_DEG) / offset.zoom +
+    0.15 * halfWidth;
+  camera.position
+    .setFromSphericalCoords(distance, polarRad + offset.polarRad, azimuthRad + offset.azimuthRad)
+    .add(centre);
+  camera.lookAt(centre);
 }

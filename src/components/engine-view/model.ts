@@ -53,9 +53,9 @@ export class Copies extends InstancedMesh {
 export abstract class Model {
   readonly root = new Group();
   abstract readonly framing: Framing;
-  protected readonly castings: BufferGeometry[];
+  readonly castings: BufferGeometry[];
   /** Of the castings. */
-  protected readonly bounds: Box3;
+  readonly bounds: Box3;
   protected readonly alloy: Color;
   private readonly paint: Color;
   private readonly occlusion: Occlusion;

@@ -1,20 +1,17 @@
-import { type Camera } from 'three';
-
 import { frames } from '@/components/frames/use-frames';
-import { clamp, RAD_PER_DEG } from '@/core/sim/math';
+import { clamp } from '@/core/sim/math';
 
-import type { Framing } from './framing';
+import type { CameraOffset } from './framing';
 
-export const FOV_DEG = 24;
 const RAD_PER_POINT = 0.01;
 
 /** Where the user has moved the camera to, from where each model would have it. */
-export class Orbit {
+export class Orbit implements CameraOffset {
   /** Counts the moves. */
   moves = 0;
-  private polarRad = 0;
-  private azimuthRad = 0;
-  private zoom = 1;
+  polarRad = 0;
+  azimuthRad = 0;
+  zoom = 1;
 
   drag(across: number, down: number): void {
     this.azimuthRad -= across * RAD_PER_POINT;
@@ -25,20 +22,6 @@ export class Orbit {
   pinch(ratio: number): void {
     this.zoom = clamp(this.zoom * ratio, 0.6, 3);
     this.moved();
-  }
-
-  aim(
-    camera: Camera,
-    { centre, halfWidth, halfHeight, polarRad, azimuthRad }: Framing,
-    aspect: number,
-  ): void {
-    const distance =
-      Math.max(halfHeight, halfWidth / aspect) / Math.tan((FOV_DEG / 2) * RAD_PER_DEG) / this.zoom +
-      0.15 * halfWidth;
-    camera.position
-      .setFromSphericalCoords(distance, polarRad + this.polarRad, azimuthRad + this.azimuthRad)
-      .add(centre);
-    camera.lookAt(centre);
   }
 
   private moved(): void {

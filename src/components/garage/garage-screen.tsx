@@ -42,7 +42,7 @@ function Card({ id }: { id: EngineId }): ReactElement {
       style={[styles.card, loaded && styles.loaded]}
       onPress={() => openOrOffer(id, choose)}
     >
-      <EnginePicture engine={ENGINES[id]} look={look} />
+      <EnginePicture look={look} />
       <Text variant="strong">{t(`engines.name.${id}`)}</Text>
       {specLines(t, ENGINES[id], units).map((line, i) => (
         <Text key={i} variant="caption" tone={i === 0 ? 'text' : 'dim'}>

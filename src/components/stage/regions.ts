@@ -73,22 +73,22 @@ export function aircraftRegions(area: Size): Regions<AircraftBoxes> {
   const u = unitOf(area);
   const levers = box(width - MARGIN - 186 * u, height - 196 * u, 186 * u, 192 * u);
   if (width > height) {
-    const [left, right] = [MARGIN + 118 * u, 2 * MARGIN + 186 * u];
-    const down = Math.min(0.47 * height, 0.36 * (width - left - right));
+    const across = levers.left - MARGIN;
+    const down = Math.min(0.5 * height, 0.33 * across);
     return {
       engine: box(0, TOP_BAR_HEIGHT, width, height - down - TOP_BAR_HEIGHT),
-      instruments: box(left, height - down, width - left - right, down),
-      hardware: box(0, height - 240 * u, width, 240 * u),
+      instruments: box(0, height - down, across, down),
+      hardware: box(across, levers.top - 100 * u, width - across, height - levers.top + 100 * u),
       controls: {
         levers,
-        start: box(MARGIN + 16 * u, height - 92 * u, 78 * u, 78 * u),
-        skip: box(MARGIN, height - 226 * u, 112 * u, 44),
-        magnetos: box(MARGIN, height - 178 * u, 108 * u, 80 * u),
+        start: box(levers.left + 108 * u, levers.top - 86 * u, 78 * u, 78 * u),
+        skip: box(levers.left, levers.top - 92 * u - 44, levers.width, 44),
+        magnetos: box(levers.left, levers.top - 86 * u, 100 * u, 78 * u),
       },
     };
   }
   const top = height - 200 * u;
-  const down = Math.min(0.735 * width, 0.36 * height);
+  const down = Math.min(0.735 * width, 0.4 * height);
   return {
     engine: box(0, TOP_BAR_HEIGHT, width, top - down - TOP_BAR_HEIGHT),
     instruments: box(0, top - down, width, down),

@@ -63,8 +63,7 @@ export const garage = translations(
 export const pro = translations(
   {
     title: 'Unlock Pro',
-    pitch:
-      'One purchase, shared with your family, unlocks the front listening position and nine more engines:',
+    pitch: 'One purchase unlocks the front listening position and nine more engines:',
     buy: 'Buy',
     buyFor: 'Buy for {{price}}',
     restore: 'Restore',
@@ -83,7 +82,7 @@ export const pro = translations(
   },
   {
     title: 'Pro 잠금 해제',
-    pitch: '한 번 구매하면 가족과 함께 전방 청취 위치와 엔진 아홉 종을 더 쓸 수 있습니다.',
+    pitch: '한 번 구매하면 전방 청취 위치와 엔진 아홉 종을 더 쓸 수 있습니다.',
     buy: '구매',
     buyFor: '{{price}}에 구매',
     restore: '복원',

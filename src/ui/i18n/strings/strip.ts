@@ -46,7 +46,7 @@ export const strip = translations(
     button: { stage: '정렬', launch: '런치', shift: '변속' },
     hint: { stage: '눌러서 출발선으로', launch: '누르다가 녹색에 떼기', shift: '불빛이 만날 때' },
     tree: { staging: '정렬 중', amber: '황색', green: '녹색', red: '적색: 파울' },
-    grade: { early: '빠름', good: '좋음', late: '늦음' },
+    grade: { early: '일찍', good: '좋음', late: '늦음' },
     aborted: {
       stalled: '시동이 꺼져 기록이 없습니다. 클러치를 더 부드럽게 떼거나 런치를 쓰세요.',
       stopped: '엔진을 꺼서 기록이 없습니다.',

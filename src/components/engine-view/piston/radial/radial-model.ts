@@ -1,4 +1,4 @@
-import { type BufferGeometry, CircleGeometry, Group, Mesh, SphereGeometry, Vector3 } from 'three';
+import { type BufferGeometry, Group, Mesh, SphereGeometry, Vector3 } from 'three';
 
 import type { RadialDef } from '@/core/catalog/aircraft/schema';
 import type { EngineLook } from '@/core/catalog/looks';
@@ -64,7 +64,6 @@ export class RadialModel extends PistonModel {
       this.crank.add(socket.add(mesh));
       return mesh;
     });
-    this.root.add(new Mesh(new CircleGeometry(length, 48).translate(0, 0, HUB_Z), FINISHES.propellerBlur));
   }
 
   protected drive(crankRad: number, snapshot: Float64Array): void {
@@ -74,6 +73,5 @@ export class RadialModel extends PistonModel {
     for (const mesh of this.blades) mesh.rotation.y = snapshot[RadialSnap.BladeAngleDeg] * RAD_PER_DEG;
     // A fast blade spreads its light round the whole disc.
     FINISHES.propeller.opacity = Math.max(1 / (1 + Math.abs(snapshot[PistonSnap.CrankRadS]) / 18), 0.1);
-    FINISHES.propellerBlur.opacity = 0.05 * (1 - FINISHES.propeller.opacity);
   }
 }
