@@ -8,7 +8,7 @@ import { Snap } from '@/core/sim/blocks/snapshot/common';
 import { PistonSnap } from '@/core/sim/blocks/snapshot/piston';
 import { TurbofanSnap } from '@/core/sim/blocks/snapshot/turbofan';
 
-import { App, PRO } from './support/app';
+import { App, PANELS, PRO } from './support/app';
 import { contextOptions, launchOptions, SIZES } from './support/browser';
 import { storedRun } from './support/runs';
 import { enterStrip, makePass } from './support/strip';
@@ -70,12 +70,7 @@ const PARTS: Record<string, (app: App) => Promise<void>> = {
     }
   },
   async panels(app) {
-    for (const [id, fighterPanel] of [
-      ['airliner'],
-      ['fighter', 'analog'],
-      ['fighter', 'glass'],
-      ['radial9'],
-    ] as const) {
+    for (const [id, fighterPanel] of PANELS) {
       const state = (name: string) => shoot(app, `panel-${fighterPanel ?? id}-${name}`, ['day', 'night']);
       await app.open({ selectedEngineId: id, fighterPanel }, { records: PRO });
       await state('1-stopped');

@@ -3,6 +3,9 @@ import type { CDPSession, Locator, Page } from '@playwright/test';
 import type { Settings } from '@/core/settings/settings';
 import { RunPhase, Snap } from '@/core/sim/blocks/snapshot/common';
 
+/** Every cockpit panel, as its engine and the fighter's choice of panel. */
+export const PANELS = [['airliner'], ['fighter', 'analog'], ['fighter', 'glass'], ['radial9']] as const;
+
 /** Records for a device that owns Pro. */
 export const PRO = {
   entitlement: { pro: true, source: 'purchase', verifiedAt: '2027-01-01T00:00:00.000Z' },

@@ -7,7 +7,7 @@ import type { Station } from './linkage';
 
 // A cylinder's own frame has y up its bore from the crank, x across it and z along the crank.
 
-export const fit = (part: BufferGeometry, { axisRad, z }: Station): BufferGeometry =>
+const fit = (part: BufferGeometry, { axisRad, z }: Station): BufferGeometry =>
   part.applyMatrix4(new Matrix4().makeRotationZ(axisRad).setPosition(0, 0, z));
 
 /** A copy of an assembly at each station. */
