@@ -1,9 +1,9 @@
-import { Canvas, Picture, type SkPicture } from '@shopify/react-native-skia';
-import { type ReactElement, useEffect, useMemo, useRef } from 'react';
-import { useSharedValue } from 'react-native-reanimated';
+import { Canvas, Picture } from '@shopify/react-native-skia';
+import { type ReactElement, useEffect, useRef } from 'react';
 
 import { type Pen, record } from '@/ui/draw/pen';
 import { useTypefaces } from '@/ui/draw/typefaces';
+import { usePicture } from '@/ui/draw/use-picture';
 import type { Size } from '@/ui/layout';
 
 import type { Frame } from './scheduler';
@@ -17,41 +17,26 @@ export interface Layers {
   signature?(frame: Frame): unknown;
 }
 
-/** The canvas may still be replaying a picture for a frame or two after it was replaced. */
-const PICTURES_KEPT = 8;
-
-const discard = (pictures: SkPicture[]): void =>
-  void setTimeout(() => pictures.forEach((picture) => picture.dispose()), 1000);
-
-let blankPicture: SkPicture | undefined;
-const blank = (): SkPicture => (blankPicture ??= record({ width: 1, height: 1 }, () => undefined));
+const STALE = Symbol('stale');
 
 function Layered({ size, layers }: { size: Size; layers: Layers }): ReactElement {
   const { width, height } = size;
-  const [face, glass] = useMemo(
-    () => [record({ width, height }, layers.face), record({ width, height }, (pen) => layers.glass?.(pen))],
-    [width, height, layers],
-  );
-  const live = useSharedValue(blank());
-  const drawn = useRef({
-    face: null as SkPicture | null,
-    signature: undefined as unknown,
-    pictures: [] as SkPicture[],
-  });
+  const [face, showFace] = usePicture();
+  const [live, showLive] = usePicture();
+  const [glass, showGlass] = usePicture();
+  const drawn = useRef<unknown>(STALE);
+  useEffect(() => {
+    showFace(record({ width, height }, layers.face));
+    showGlass(record({ width, height }, (pen) => layers.glass?.(pen)));
+    drawn.current = STALE;
+  }, [width, height, layers, showFace, showGlass]);
   useFrames((frame) => {
     const signature = layers.signature?.(frame);
-    if (drawn.current.face === face && drawn.current.signature === signature) return false;
-    const picture = record(size, (pen) => layers.live?.(pen, frame));
-    live.set(picture);
-    Object.assign(drawn.current, { face, signature });
-    if (drawn.current.pictures.push(picture) > PICTURES_KEPT) drawn.current.pictures.shift()!.dispose();
+    if (drawn.current === signature) return false;
+    showLive(record(size, (pen) => layers.live?.(pen, frame)));
+    drawn.current = signature;
     return true;
   });
-  useEffect(() => () => discard([face, glass]), [face, glass]);
-  useEffect(() => {
-    const { pictures } = drawn.current;
-    return () => discard(pictures.splice(0));
-  }, []);
   return (
     <Canvas style={{ width, height, pointerEvents: 'none' }}>
       <Picture picture={face} />
