@@ -1,5 +1,6 @@
 // To prepare a git URL, npm runs `npm install` in a temporary clone, and passes --global on to it. That
 // installs no dependencies, and leaves a link to the clone where the package is about to be unpacked.
+// The link also displaces any dependencies unpacked there, which is why package.json bundles them.
 import { existsSync, mkdirSync, realpathSync, unlinkSync } from 'node:fs';
 import path from 'node:path';
 
