@@ -13,6 +13,7 @@ export function raceDash({ car, redlineRpm, night }: ClusterContext): Part {
   const [ground, ink] = night ? ['#0B0703', '#FFA32B'] : ['#B4C0AE', '#10150F'];
   const most = fullRpm(redlineRpm);
   const { rpm, speed, coolant, oilPressure } = car.gauges;
+  const [degrees, pressure] = [unitSymbol('temperatureC', car.units), unitSymbol('pressureKpa', car.units)];
   const x = (atRpm: number): number => -168 + (336 * atRpm) / most;
   return {
     width: 380,
@@ -48,8 +49,8 @@ export function raceDash({ car, redlineRpm, night }: ClusterContext): Part {
       pen.text(rpm.digits, -66, 30, 22, ink, SEGMENTS);
       pen.text(car.gear, 0, 32, 64, ink, BOLD);
       pen.text(speed.digits, 168, 32, 24, ink, SEGMENTS);
-      pen.text(`H2O ${coolant.digits}`, -168, 63, 12, ink, { ...BOLD, align: 0 });
-      pen.text(`OIL ${oilPressure.digits}`, 168, 63, 12, ink, { ...BOLD, align: 1 });
+      pen.text(`H2O ${coolant.digits} ${degrees}`, -168, 63, 12, ink, { ...BOLD, align: 0 });
+      pen.text(`OIL ${oilPressure.digits} ${pressure}`, 168, 63, 12, ink, { ...BOLD, align: 1 });
     },
   };
 }
